@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const appRoot = path.resolve(__dirname, '../..');
+
+module.exports = withNativeWind(
+  { ...getDefaultConfig(__dirname), watchFolders: [appRoot] },
+  { input: path.join(appRoot, 'global.css'), configPath: path.join(appRoot, 'tailwind.config.js'), inlineRem: 16 },
+);

@@ -1,0 +1,29 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nativewind',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/empty-module.ts',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
