@@ -95,7 +95,6 @@ CREATE TABLE trips (
     ended_at           timestamptz,
     closed_at          timestamptz,
     cancelled_at       timestamptz,
-    signature          text,
     location_shared    boolean NOT NULL DEFAULT true,
     last_lat           double precision,
     last_lng           double precision,
@@ -147,6 +146,19 @@ CREATE TABLE trip_items (
     qty         numeric(8, 2) NOT NULL CHECK (qty > 0),
     rate        numeric(11, 2) NOT NULL CHECK (rate > 0),
     PRIMARY KEY (trip_id, position)
+);
+
+-- The guest's signature as SVG path data, apart from trips so that lists never read it.
+CREATE TABLE trip_signatures (
+    trip_id uuid PRIMARY KEY REFERENCES trips ON DELETE CASCADE,
+    path    text NOT NULL
+);
+
+-- Drivers who were taken off a trip. Their phones may still hold actions for it.
+CREATE TABLE trip_former_drivers (
+    trip_id   uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
+    member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
+    PRIMARY KEY (trip_id, member_id)
 );
 
 CREATE TABLE trip_entries (

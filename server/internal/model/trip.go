@@ -60,8 +60,6 @@ type Trip struct {
 	EndedAt     *time.Time
 	ClosedAt    *time.Time
 	CancelledAt *time.Time
-	// Signature is the guest's signature as SVG path data.
-	Signature *string
 
 	// LocationShared is false after the driver's app reported that sharing is off or not permitted.
 	LocationShared bool
@@ -78,11 +76,31 @@ func (t Trip) HasDriver(memberID uuid.UUID) bool {
 	return t.DriverID != nil && *t.DriverID == memberID
 }
 
+// DistanceKm returns the distance between the readings, or nil until the trip has ended.
+func (t Trip) DistanceKm() *int {
+	if t.StartOdo == nil || t.EndOdo == nil {
+		return nil
+	}
+	return new(*t.EndOdo - *t.StartOdo)
+}
+
 // TripItem is a line item of a trip.
 type TripItem struct {
 	TripID   uuid.UUID
 	Position int
 	LineItem
+}
+
+// TripSignature is the guest's signature as SVG path data.
+type TripSignature struct {
+	TripID uuid.UUID
+	Path   string
+}
+
+// TripFormerDriver records that a member was taken off a trip.
+type TripFormerDriver struct {
+	TripID   uuid.UUID
+	MemberID uuid.UUID
 }
 
 // LocationPing is one position of a trip's trail.
