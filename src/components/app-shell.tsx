@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ThemeProvider } from '@/theme/theme-provider';
+
+import '../../global.css';
+import { ErrorBoundary } from './error-boundary';
+
+/** The providers that the design system needs. */
+export function AppShell({ children }: PropsWithChildren): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,138 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useText } from '@/locales/use-text';
+import { useColors } from '@/theme/use-colors';
+
+import { confirmDiscard } from './dialog';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+const HANDLE_HEIGHT = 24;
+const TOP_MARGIN = 24;
+
+/** True inside a sheet, where text fields must use the input that moves the sheet above the keyboard. */
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called when the user dismisses the sheet. The owner then unmounts it. */
+  onClose: () => void;
+  /** Asks before a dismissal would lose input. */
+  isDirty?: boolean;
+  /** `form` fits its padded, scrolling content. `list` is full height, for a child that scrolls itself. */
+  layout?: 'form' | 'list';
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. Its content does not inherit the screen's context. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isDirty = false,
+  layout = 'form',
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+  const text = useText();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - HANDLE_HEIGHT - TOP_MARGIN;
+
+  const requestClose = useCallback(async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }, [isDirty, onClose]);
+
+  useEffect(() => {
+    isMounted.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior={0}
+      onPress={requestClose}
+    />
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top}
+      enablePanDownToClose={!isDirty}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      // The closing animation that follows unmounting also ends in a dismissal, which must not close a newer sheet.
+      onDismiss={() => isMounted.current && onClose()}
+    >
+      <BottomSheetView>
+        <IsInSheetContext value>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={{
+              maxHeight,
+              height: layout === 'list' ? maxHeight : undefined,
+              paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+            }}
+          >
+            <View className="flex-row items-center pb-1 pl-4 pr-2">
+              <View className="flex-1">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+              </View>
+              <IconButton icon="close" label={text.common.close} onPress={requestClose} />
+            </View>
+            {layout === 'list' ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-2">
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+          </View>
+        </IsInSheetContext>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
