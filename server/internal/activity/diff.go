@@ -12,8 +12,8 @@ import (
 
 // FieldChange is one field's value before and after a write, in the API's JSON form.
 type FieldChange struct {
-	From any `json:"from"`
-	To   any `json:"to"`
+	Before any `json:"before"`
+	After  any `json:"after"`
 }
 
 // ignoredFields repeat what the activity row itself says.
@@ -32,9 +32,9 @@ func calculateDiff(before, after any) (map[string]FieldChange, error) {
 	diff := map[string]FieldChange{}
 	for _, fields := range []map[string]any{beforeFields, afterFields} {
 		for name := range fields {
-			from, to := beforeFields[name], afterFields[name]
-			if !reflect.DeepEqual(from, to) {
-				diff[name] = FieldChange{From: from, To: to}
+			beforeValue, afterValue := beforeFields[name], afterFields[name]
+			if !reflect.DeepEqual(beforeValue, afterValue) {
+				diff[name] = FieldChange{Before: beforeValue, After: afterValue}
 			}
 		}
 	}

@@ -64,7 +64,7 @@ type Change struct {
 	TripID *uuid.UUID
 	Action Action
 	// Before and After are the record's two states, as structs with JSON tags or as maps; either may be nil.
-	// The fields that differ are stored. A field that only After has, such as a reason, is stored with a null "from".
+	// The fields that differ are stored. A field that only After has, such as a reason, is stored with a null "before".
 	Before, After any
 	// ClientID makes the row unique: a later change with the same ClientID is ignored.
 	ClientID *uuid.UUID
