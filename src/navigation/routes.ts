@@ -44,12 +44,12 @@ export type MemberParamList = TabParamList & {
   DriverDetail: { memberId: string };
   Earnings: undefined;
   Dues: undefined;
-  CustomerDues: { customerId: string };
+  CustomerDues: { customerId: string; age?: string };
   DriverCash: undefined;
   CashLedger: { memberId: string };
   Invoices: undefined;
   InvoiceDetail: { invoiceId: string };
-  Activity: { tripId?: string; memberId?: string; filter?: 'rejected' } | undefined;
+  Activity: { tripId?: string; memberId?: string; action?: 'reject' } | undefined;
   Members: undefined;
   MemberDetail: { memberId: string };
   MemberForm: { role?: 'admin' | 'driver' } | undefined;
