@@ -1,0 +1,119 @@
+package cash
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tourmile/server/internal/activity"
+	"tourmile/server/internal/apierror"
+	"tourmile/server/internal/database"
+	"tourmile/server/internal/model"
+)
+
+// CreateCashTransferRequest is the body of POST /cash/transfers.
+type CreateCashTransferRequest struct {
+	ClientID uuid.UUID              `json:"client_id" format:"uuid"`
+	MemberID uuid.UUID              `json:"member_id" format:"uuid"`
+	Type     model.CashTransferType `json:"type"`
+	Amount   model.Money            `json:"amount" doc:"Positive, except that an adjustment is signed"`
+	Note     string                 `json:"note,omitempty" maxLength:"500" doc:"Required for an adjustment, as its reason"`
+}
+
+// VoidCashTransferRequest is the body of POST /cash/transfers/{id}/void.
+type VoidCashTransferRequest struct {
+	Reason string `json:"reason" minLength:"1" maxLength:"500"`
+}
+
+// CashTransfer is a cash transfer as the API returns it.
+type CashTransfer struct {
+	ID         uuid.UUID              `json:"id" format:"uuid"`
+	MemberID   uuid.UUID              `json:"member_id" format:"uuid"`
+	Type       model.CashTransferType `json:"type"`
+	Amount     model.Money            `json:"amount"`
+	Note       string                 `json:"note"`
+	CreatedAt  time.Time              `json:"created_at"`
+	Voided     bool                   `json:"voided"`
+	VoidReason *string                `json:"void_reason"`
+}
+
+func newCashTransfer(row model.CashTransfer) CashTransfer {
+	return CashTransfer{
+		ID: row.ID, MemberID: row.CashMemberID, Type: row.Type, Amount: row.Amount, Note: row.Note,
+		CreatedAt: row.CreatedAt, Voided: row.Voided, VoidReason: row.VoidReason,
+	}
+}
+
+func (r CreateCashTransferRequest) validate() error {
+	magnitude := r.Amount
+	if r.Type == model.TransferAdjustment {
+		if r.Note == "" {
+			return apierror.NewFieldProblem("note", "an adjustment needs a reason")
+		}
+		magnitude = model.NewMoney(r.Amount.Abs())
+	}
+	if !magnitude.IsValidAmount() {
+		return apierror.NewFieldProblem("amount", "%s is not above 0 and at most %s", magnitude, model.MaxAmount)
+	}
+	return nil
+}
+
+// CreateTransfer records a transfer, or returns the one with the same client_id.
+// A handover may exceed the balance, because the driver's phone may hold payments that have not synced.
+func (s Service) CreateTransfer(ctx context.Context, actor model.Actor, request CreateCashTransferRequest) (transfer CashTransfer, isCreated bool, err error) {
+	if err := request.validate(); err != nil {
+		return CashTransfer{}, false, err
+	}
+	row := model.CashTransfer{
+		ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, CashMemberID: request.MemberID, AuthorID: actor.MemberID,
+		Type: request.Type, Amount: request.Amount, Note: request.Note,
+	}
+	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		member, err := database.FindByID[model.Member](tx, actor.OrgID, request.MemberID)
+		if err != nil {
+			return err
+		}
+		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
+		if insertion.Error != nil {
+			return insertion.Error
+		}
+		if isCreated = insertion.RowsAffected > 0; !isCreated {
+			row = model.CashTransfer{}
+			return tx.Take(&row, "org_id = ? AND client_id = ?", actor.OrgID, request.ClientID).Error
+		}
+		return recordChange(tx, actor, activity.ActionCreate, row, member)
+	})
+	return newCashTransfer(row), isCreated, err
+}
+
+// VoidTransfer takes a transfer out of the balance. A voided transfer keeps its first reason.
+func (s Service) VoidTransfer(ctx context.Context, actor model.Actor, id uuid.UUID, reason string) (CashTransfer, error) {
+	row, err := database.TransactValue(ctx, s.DB, func(tx *gorm.DB) (model.CashTransfer, error) {
+		row, err := database.FindByID[model.CashTransfer](database.ForUpdate(tx), actor.OrgID, id)
+		if err != nil || row.Voided {
+			return row, err
+		}
+		member, err := database.FindByID[model.Member](tx, actor.OrgID, row.CashMemberID)
+		if err != nil {
+			return row, err
+		}
+		row.Voided, row.VoidReason = true, &reason
+		if err := tx.Select("voided", "void_reason").Updates(&row).Error; err != nil {
+			return row, err
+		}
+		return row, recordChange(tx, actor, activity.ActionVoid, row, member)
+	})
+	return newCashTransfer(row), err
+}
+
+func recordChange(tx *gorm.DB, actor model.Actor, action activity.Action, row model.CashTransfer, member model.Member) error {
+	return activity.Record(tx, actor, activity.Change{
+		Entity: activity.EntityCashTransfer, EntityID: row.ID, Label: member.DisplayName(), Action: action,
+		After: map[string]any{
+			"member_id": row.CashMemberID, "type": row.Type, "amount": row.Amount, "note": row.Note, "reason": row.VoidReason,
+		},
+	})
+}
