@@ -33,7 +33,11 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    },
     android: {
       package: APPLICATION_ID,
       // A restored backup would put one phone's outbox and cache on another.
