@@ -12,7 +12,7 @@ export interface TripListParams {
   customerId?: string;
   driverId?: string;
   vehicleId?: string;
-  scope?: string;
+  scope?: 'today' | 'upcoming' | 'past' | 'overdue' | 'due';
 }
 
 /** Screens that are a tab for one role and a stacked screen for the other. */
@@ -36,7 +36,7 @@ export type MemberParamList = TabParamList & {
   SavedRates: undefined;
   TripList: TripListParams | undefined;
   TripDetail: { tripId: string; tab?: 'timeline' | 'money' | 'map' };
-  BookingForm: { tripId?: string; customerId?: string } | undefined;
+  BookingForm: { tripId?: string; customerId?: string; date?: string } | undefined;
   TripPrice: { tripId: string };
   Fleet: { tab?: 'vehicles' | 'drivers' } | undefined;
   VehicleDetail: { vehicleId: string };
