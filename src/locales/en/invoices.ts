@@ -1,5 +1,3 @@
-import { gstStates } from './gst-states';
-
 export const invoices = {
   title: 'Invoices',
   invoice: 'Invoice',
@@ -56,5 +54,4 @@ export const invoices = {
     reasonRequired: 'Reason required',
     done: 'Credit note issued',
   },
-  states: gstStates,
 };
