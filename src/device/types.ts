@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 /** The phone's capabilities. An entry point builds one and passes it to `App`. */
@@ -52,8 +52,6 @@ export interface TrackingNotification {
 
 export interface PickedImage {
   uri: string;
-  width: number;
-  height: number;
 }
 
 /** Each picker resolves to null when the user cancels. */
@@ -78,7 +76,7 @@ export interface PhotoFileAdapter {
 
 export interface SharingAdapter {
   shareText: (text: string) => Promise<void>;
-  /** Prints `html` to an A4 PDF and opens the share sheet. */
+  /** Prints `html` to an A4 PDF and opens the share sheet. `fileName` includes `.pdf`. */
   sharePdf: (document: { fileName: string; html: string }) => Promise<void>;
   shareFile: (file: { fileName: string; mimeType: string; content: Uint8Array }) => Promise<void>;
 }
@@ -96,7 +94,7 @@ export interface MapViewProps {
   trail?: { points: Coordinates[]; color: string };
   colorScheme: 'light' | 'dark';
   /** Receives the pin component, so that each pin can subscribe to its own position. */
-  renderPins: (Pin: ComponentType<MapPinProps>) => React.ReactNode;
+  renderPins: (Pin: ComponentType<MapPinProps>) => ReactNode;
 }
 
 export type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };

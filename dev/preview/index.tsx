@@ -1,0 +1,40 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '@/app';
+import type { Device } from '@/device/types';
+import { createSocket } from '@/realtime/socket';
+import { createLocationTask } from '@/tracking/location-task';
+
+import { camera, photoFiles, secureStorage, sharing } from './browser-adapters';
+import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { DrawnMapView } from './drawn-map-view';
+import { openPreviewControls, PreviewControls } from './preview-controls';
+import { createSimulatedLocation } from './simulated-location';
+
+const location = createSimulatedLocation();
+const server = { baseUrl: String(process.env.EXPO_PUBLIC_API_URL), createSocket };
+const device: Device = {
+  secureStorage,
+  location,
+  camera,
+  photoFiles,
+  sharing,
+  openSettings: openPreviewControls,
+  MapView: DrawnMapView,
+  SheetTextInput: TextInput,
+  DateTimePicker: BrowserDateTimePicker,
+};
+
+function Preview(): ReactElement {
+  return (
+    <>
+      <App device={device} server={server} />
+      <PreviewControls location={location} />
+    </>
+  );
+}
+
+location.setTask(createLocationTask({ server, device }));
+registerRootComponent(Preview);

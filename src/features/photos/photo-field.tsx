@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { confirmAction } from '@/components/ui/dialog';
+import { FieldError } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useDevice } from '@/device/context';
+import type { PickedImage } from '@/device/types';
+import { useText } from '@/locales/use-text';
+import { useMember } from '@/session/use-session';
+
+import { removeDraft, saveDraft, type PhotoDraft } from './photo-draft';
+import { PhotoThumbnail } from './photo-thumbnail';
+
+interface PhotoFieldProps {
+  label: string;
+  /** The stored photo's file name, to pass to a trip action. */
+  value: string | null;
+  onChange: (photoFile: string | null) => void;
+  error?: string;
+  /** Returns what the form needs to reopen if the system destroys the app behind the camera. */
+  getDraft: () => PhotoDraft;
+}
+
+export function PhotoField({ label, value, onChange, error, getDraft }: PhotoFieldProps): ReactElement {
+  const { photos } = useText();
+  const { camera, photoFiles } = useDevice();
+  const memberId = useMember().id;
+  const [isAttaching, setIsAttaching] = useState(false);
+
+  async function takePhoto(): Promise<PickedImage | null> {
+    if (await camera.requestPermission()) return camera.takePhoto();
+    return (await confirmAction(photos.cameraDenied)) ? camera.pickFromGallery() : null;
+  }
+
+  async function attachPhoto(pickImage: () => Promise<PickedImage | null>): Promise<void> {
+    if (isAttaching) return;
+    setIsAttaching(true);
+    try {
+      await saveDraft(memberId, getDraft());
+      const image = await pickImage().finally(() => removeDraft(memberId));
+      if (image) onChange(await photoFiles.save(image));
+    } catch {
+      showToast('error', photos.saveFailed);
+    }
+    setIsAttaching(false);
+  }
+
+  if (value) {
+    return (
+      <View className="flex-row items-center gap-3 rounded-[14px] border border-border p-1.5">
+        <PhotoThumbnail entry={{ photoFile: value, photo_key: null }} />
+        <Text variant="label" className="flex-1">
+          {photos.attached}
+        </Text>
+        <IconButton icon="delete-outline" label={photos.remove} onPress={() => onChange(null)} />
+      </View>
+    );
+  }
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          icon="photo-camera"
+          label={label}
+          isLoading={isAttaching}
+          onPress={() => attachPhoto(takePhoto)}
+          className="flex-1"
+        />
+        <IconButton
+          variant="outlined"
+          icon="photo-library"
+          label={photos.chooseFromGallery}
+          onPress={() => attachPhoto(camera.pickFromGallery)}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { createDecimalSchema, createIntegerSchema, createTextSchema } from '@/lib/field-schemas';
+import { useText } from '@/locales/use-text';
+import { getProblem, type EntryPayload, type OutboxItem } from '@/outbox/outbox-item';
+import type { EntryItem } from '@/outbox/overlay-timeline';
+import { useOutbox } from '@/outbox/use-outbox';
+
+const KEYBOARDS = { odometer: 'number-pad', amount: 'decimal-pad', place: 'default', text: 'default' } as const;
+type FieldName = keyof typeof KEYBOARDS;
+
+function listFields({ payload }: EntryItem): FieldName[] {
+  return (Object.keys(KEYBOARDS) as FieldName[]).filter((name) => name in payload);
+}
+
+/** True if the member's input was at fault, and not the state of the trip. */
+export function isEditable(item: OutboxItem): item is EntryItem {
+  const code = getProblem(item)?.code ?? '';
+  const isInputError = /^(odometer|refund|validation)_/.test(code);
+  return isInputError && item.stage === 'action' && item.kind !== 'void' && listFields(item).length > 0;
+}
+
+interface EditItemSheetProps {
+  item: EntryItem;
+  reason: string;
+  onClose: () => void;
+}
+
+/** Corrects a rejected item, which keeps its time, its photo and its position in the queue. */
+export function EditItemSheet({ item, reason, onClose }: EditItemSheetProps): ReactElement {
+  const text = useText();
+  const labels = text.sync.edit;
+  const outbox = useOutbox();
+  const fields = listFields(item);
+  const payload: Partial<Pick<EntryPayload, FieldName>> = item.payload;
+
+  const { required } = labels;
+  const schema = z
+    .object({
+      odometer: createIntegerSchema(text, { required, max: 9_999_999, allowsZero: true }),
+      amount: createDecimalSchema(text, { required, max: 999_999_999.99 }),
+      place: createTextSchema(text, { required, maxLength: 200 }),
+      text: createTextSchema(text, { maxLength: 2000 }),
+    })
+    .partial();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: Object.fromEntries(fields.map((name) => [name, String(payload[name] ?? '')])),
+  });
+  const showSubmitError = useSubmitErrorHandler(form);
+
+  const submit = form.handleSubmit((values) =>
+    outbox.retry({ ...item, payload: { ...item.payload, ...values } } as EntryItem).then(onClose, showSubmitError),
+  );
+
+  return (
+    <Sheet
+      title={labels.title}
+      subtitle={item.trip.number}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={labels.action} isLoading={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <Banner tone="error" icon="error-outline" title={reason} />
+      {fields.map((name) => (
+        <FormTextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={labels[name]}
+          keyboardType={KEYBOARDS[name]}
+        />
+      ))}
+    </Sheet>
+  );
+}

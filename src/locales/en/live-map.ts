@@ -1,0 +1,15 @@
+export const liveMap = {
+  tripCount: (count: number): string => (count === 1 ? '1 trip in progress' : `${count} trips in progress`),
+  mapLabel: 'Map of trips in progress',
+  tripMapLabel: (tripNumber: string) => `Map of ${tripNumber}`,
+  showAll: 'Show all trips',
+  showTrail: 'Show the whole route',
+  empty: { title: 'No trips in progress', message: 'Vehicles appear here once their drivers start a trip.' },
+  notShared: 'Location not shared',
+  stale: 'stale',
+  updatedNow: 'Updated just now',
+  updatedAgo: (duration: string) => `Updated ${duration} ago`,
+  lastPosition: 'Last position',
+  notStarted: { title: 'No route yet', message: 'The route appears here once the trip starts.' },
+  noPositionMessage: 'The driver’s phone has not sent a position for this trip.',
+};

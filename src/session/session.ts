@@ -1,0 +1,166 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createApiClient, type ApiClient, type ApiClientOptions } from '@/api/client';
+import type { Member, Organization, RequestBody } from '@/api/types';
+import type { SecureStorage } from '@/device/types';
+import { createSerialQueue } from '@/lib/serial-queue';
+
+import {
+  loadCredentials,
+  loadPendingSignIn,
+  loadProfile,
+  removeSession,
+  savePendingSignIn,
+  saveSession,
+  type PendingSignIn,
+  type Profile,
+  type SessionResponse,
+} from './session-storage';
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'signed_out'; pendingSignIn: PendingSignIn | null }
+  | { status: 'no_organization'; profile: Profile }
+  | { status: 'active'; profile: Profile; member: Member; organization: Organization };
+
+export interface SessionActions {
+  requestCode: (email: string) => Promise<void>;
+  /** Signs in with the address of the last `requestCode`. */
+  verifyCode: (code: string) => Promise<void>;
+  cancelSignIn: () => Promise<void>;
+  /** Renews the token and reloads the member, the organization and any invitations. */
+  refresh: () => Promise<void>;
+  switchOrganization: (orgId: string) => Promise<void>;
+  createOrganization: (body: RequestBody<'post', '/organizations'>) => Promise<void>;
+  /** Works without a connection. Outbox items stay on the phone for their member. */
+  signOut: () => Promise<void>;
+  deleteAccount: () => Promise<void>;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  actions: SessionActions;
+  /** Restores the stored session if none is open, then refreshes it. Never rejects. */
+  resume: () => Promise<void>;
+  /** Returns the token only while `memberId` is the signed-in member. */
+  getToken: (memberId: string | null) => string | null;
+  /** Returns a client that sends no token once another member has signed in. */
+  createMemberApi: (memberId: string | null) => ApiClient;
+}
+
+interface SessionOptions {
+  server: Pick<ApiClientOptions, 'baseUrl' | 'adapter'>;
+  secureStorage: SecureStorage;
+  /** Runs after a sign-out or a refused token, to remove what the next user must not see. */
+  onSignedOut: () => Promise<void>;
+}
+
+export function createSession({ server, secureStorage, onSignedOut }: SessionOptions): Session {
+  const store = createStore<SessionState>(() => ({ status: 'loading' }));
+  // Session requests run one at a time, so that a slow refresh cannot undo a later switch.
+  const runSerially = createSerialQueue();
+  let token: string | null = null;
+  let signOutCount = 0;
+  const api = createApiClient({ ...server, getToken: () => token, onUnauthorized });
+
+  function setProfile(profile: Profile): void {
+    const { member, organization } = profile;
+    store.setState(
+      member && organization
+        ? { status: 'active', profile, member, organization }
+        : { status: 'no_organization', profile },
+      true,
+    );
+  }
+
+  function setSignedOut(pendingSignIn: PendingSignIn | null): void {
+    store.setState({ status: 'signed_out', pendingSignIn }, true);
+  }
+
+  function openSession(request: () => Promise<SessionResponse>): Promise<void> {
+    const initialSignOutCount = signOutCount;
+    return runSerially(async () => {
+      const response = await request();
+      if (signOutCount !== initialSignOutCount) return;
+      await saveSession(secureStorage, response);
+      if (signOutCount !== initialSignOutCount) return removeSession(secureStorage);
+      const { token: newToken, ...profile } = response;
+      token = newToken;
+      setProfile(profile);
+    });
+  }
+
+  async function closeSession(): Promise<void> {
+    signOutCount += 1;
+    token = null;
+    setSignedOut(null);
+    await removeSession(secureStorage);
+    await onSignedOut();
+  }
+
+  function onUnauthorized(refusedToken: string): void {
+    if (refusedToken === token) void closeSession();
+  }
+
+  async function setPendingSignIn(pendingSignIn: PendingSignIn | null): Promise<void> {
+    await savePendingSignIn(pendingSignIn);
+    setSignedOut(pendingSignIn);
+  }
+
+  async function restore(): Promise<void> {
+    const credentials = await loadCredentials(secureStorage);
+    if (!credentials) return;
+    const profile = await loadProfile(credentials);
+    token = credentials.token;
+    if (profile) setProfile(profile);
+  }
+
+  async function resume(): Promise<void> {
+    try {
+      if (!token) await runSerially(restore);
+      if (token) await actions.refresh();
+    } catch {
+      // A locked keychain or a missing connection erases nothing. The next resume tries again.
+    }
+    if (store.getState().status === 'loading') setSignedOut(await loadPendingSignIn());
+  }
+
+  function getToken(memberId: string | null): string | null {
+    const state = store.getState();
+    return (state.status === 'active' ? state.member.id : null) === memberId ? token : null;
+  }
+
+  const actions: SessionActions = {
+    requestCode: async (email) => {
+      await api.post('/auth/request-code', { body: { email } });
+      await setPendingSignIn({ email, requestedAtMs: Date.now() });
+    },
+    verifyCode: async (code) => {
+      const state = store.getState();
+      const email = state.status === 'signed_out' ? state.pendingSignIn?.email : undefined;
+      if (!email) throw new Error('verifyCode requires a preceding requestCode');
+      await openSession(() => api.post('/auth/verify', { body: { email, code } }));
+    },
+    cancelSignIn: () => setPendingSignIn(null),
+    refresh: () => openSession(() => api.post('/auth/refresh', { body: {} })),
+    switchOrganization: (orgId) => openSession(() => api.post('/auth/refresh', { body: { org_id: orgId } })),
+    createOrganization: (body) => openSession(() => api.post('/organizations', { body })),
+    signOut: async () => {
+      // The phone forgets the token whether or not the revocation reaches the server.
+      api.post('/auth/sign-out').catch(() => undefined);
+      await closeSession();
+    },
+    deleteAccount: async () => {
+      await api.delete('/me');
+      await closeSession();
+    },
+  };
+
+  return {
+    store,
+    actions,
+    resume,
+    getToken,
+    createMemberApi: (memberId) => createApiClient({ ...server, getToken: () => getToken(memberId), onUnauthorized }),
+  };
+}
