@@ -1,4 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+import { resetNetwork } from './network';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -9,3 +13,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./network').netInfoMock);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// The first render of a test file also loads the app's modules.
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  resetNetwork();
+});

@@ -19,7 +19,6 @@ export function buildLocalEntry(item: EntryItem, author: Member): Entry {
     id: item.client_id,
     client_id: item.client_id,
     trip_id: item.trip.id,
-    org_id: author.org_id,
     author_id: author.id,
     author_name: author.name || (author.email ?? ''),
     type: details?.type ?? 'status',

@@ -9,11 +9,17 @@ import { useOutbox } from './use-outbox';
 
 export type EntryInput = Omit<EntryPayload, 'lat' | 'lng'>;
 
+interface ReadingInput {
+  odometer: number;
+  /** Backdates a start or end that the office makes on the driver's behalf. */
+  created_at?: string;
+}
+
 /** Each action resolves once it is stored on the phone, and rejects only if that write fails. */
 export interface TripActions {
   addEntry: (input: EntryInput, photoFile?: string | null) => Promise<void>;
-  startTrip: (input: { odometer: number }, photoFile?: string | null) => Promise<void>;
-  endTrip: (input: { odometer: number; signature?: string }, photoFile?: string | null) => Promise<void>;
+  startTrip: (input: ReadingInput, photoFile?: string | null) => Promise<void>;
+  endTrip: (input: ReadingInput & { signature?: string }, photoFile?: string | null) => Promise<void>;
   voidEntry: (entry: Pick<Entry, 'client_id'>, reason: string) => Promise<void>;
   /** True if an entry saved now would carry the phone's position. */
   hasPosition: boolean;
@@ -38,10 +44,10 @@ export function useTripActions(trip: Trip): TripActions {
   return {
     addEntry: ({ created_at, ...input }, photoFile) =>
       enqueue({ kind: 'entry', payload: { ...input, ...position } }, photoFile, created_at),
-    startTrip: (input, photoFile) =>
-      enqueue({ kind: 'status', payload: { ...input, ...position, status: 'in_progress' } }, photoFile),
-    endTrip: (input, photoFile) =>
-      enqueue({ kind: 'status', payload: { ...input, ...position, status: 'completed' } }, photoFile),
+    startTrip: ({ created_at, ...input }, photoFile) =>
+      enqueue({ kind: 'status', payload: { ...input, ...position, status: 'in_progress' } }, photoFile, created_at),
+    endTrip: ({ created_at, ...input }, photoFile) =>
+      enqueue({ kind: 'status', payload: { ...input, ...position, status: 'completed' } }, photoFile, created_at),
     voidEntry: (entry, reason) => enqueue({ kind: 'void', payload: { entry_client_id: entry.client_id, reason } }),
     hasPosition: position !== null,
   };

@@ -1,14 +1,8 @@
 import { io } from 'socket.io-client';
 
-import type { Entry, Trip } from '@/api/types';
+import type { Entry, Schemas, Trip } from '@/api/types';
 
-export interface LocationEvent {
-  trip_id: string;
-  lat: number;
-  lng: number;
-  speed_kmh: number | null;
-  recorded_at: string;
-}
+export type LocationEvent = Schemas['TripLocation'];
 
 /** The payload of each event that the app listens to. */
 export interface SocketEvents {

@@ -69,7 +69,7 @@ async function sendPings(api: ApiClient, tripId: string, fixes: LocationFix[]): 
   const pings = fixes.map(({ lat, lng, speedKmh, timestampMs }) => ({
     lat,
     lng,
-    speed_kmh: speedKmh ?? undefined,
+    speed_kmh: speedKmh,
     recorded_at: new Date(timestampMs).toISOString(),
   }));
   try {

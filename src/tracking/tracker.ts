@@ -71,7 +71,7 @@ export async function openTracker(options: TrackerOptions): Promise<Tracker> {
     if (outbox.store.getState().items.some((item) => item.trip.id === tripId && isUnsentStart(item))) return false;
 
     try {
-      await api.put('/trips/{id}/location-sharing', { path: { id: tripId }, body: { location_shared: isShared } });
+      await api.patch('/me', { body: { location_sharing: isShared } });
     } catch (error) {
       if (!isRejection(error)) throw error;
     }

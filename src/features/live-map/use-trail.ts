@@ -6,7 +6,7 @@ import { isNewer, useTripPosition, type TripPosition } from '@/realtime/live-pos
 
 /** Returns the trip's route, oldest first: the server's downsampled trail, then each position received since. */
 export function useTrail(trip: Trip): TripPosition[] {
-  const fetched = useApiQuery('/trips/{id}/pings', { path: { id: trip.id } }).data?.items;
+  const fetched = useApiQuery('/trips/{id}/pings', { path: { id: trip.id } }).data?.pings;
   const position = useTripPosition(trip);
   const [received, setReceived] = useState<TripPosition[]>([]);
   if (position && isNewer(position, received.at(-1))) setReceived([...received, position]);

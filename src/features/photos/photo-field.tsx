@@ -21,11 +21,13 @@ interface PhotoFieldProps {
   value: string | null;
   onChange: (photoFile: string | null) => void;
   error?: string;
+  /** Fits beside a text field: one button, without the gallery shortcut. */
+  isCompact?: boolean;
   /** Returns what the form needs to reopen if the system destroys the app behind the camera. */
   getDraft: () => PhotoDraft;
 }
 
-export function PhotoField({ label, value, onChange, error, getDraft }: PhotoFieldProps): ReactElement {
+export function PhotoField({ label, value, onChange, error, isCompact, getDraft }: PhotoFieldProps): ReactElement {
   const { photos } = useText();
   const { camera, photoFiles } = useDevice();
   const memberId = useMember().id;
@@ -51,26 +53,34 @@ export function PhotoField({ label, value, onChange, error, getDraft }: PhotoFie
 
   if (value) {
     return (
-      <View className="flex-row items-center gap-3 rounded-[14px] border border-border p-1.5">
+      <View className="flex-row items-center rounded-xl border border-border">
         <PhotoThumbnail entry={{ photoFile: value, photo_key: null }} />
-        <Text variant="label" className="flex-1">
-          {photos.attached}
-        </Text>
+        {!isCompact && (
+          <Text variant="label" className="flex-1 px-3">
+            {photos.attached}
+          </Text>
+        )}
         <IconButton icon="delete-outline" label={photos.remove} onPress={() => onChange(null)} />
       </View>
     );
   }
+
+  const cameraButton = (
+    <Button
+      variant="secondary"
+      icon="photo-camera"
+      label={label}
+      isLoading={isAttaching}
+      onPress={() => attachPhoto(takePhoto)}
+      className={isCompact ? 'min-h-12 rounded-xl' : 'flex-1'}
+    />
+  );
+  if (isCompact) return cameraButton;
+
   return (
     <View className="gap-1.5">
       <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          icon="photo-camera"
-          label={label}
-          isLoading={isAttaching}
-          onPress={() => attachPhoto(takePhoto)}
-          className="flex-1"
-        />
+        {cameraButton}
         <IconButton
           variant="outlined"
           icon="photo-library"

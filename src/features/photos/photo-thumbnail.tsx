@@ -33,7 +33,7 @@ export function PhotoThumbnail({ entry: { photoFile, photo_key } }: PhotoThumbna
         role="button"
         aria-label={photos.view}
         onPress={() => setIsViewerOpen(true)}
-        className="h-14 w-14 items-center justify-center overflow-hidden rounded-[10px] bg-muted-tint active:opacity-70"
+        className="h-12 w-12 items-center justify-center overflow-hidden rounded-[10px] bg-muted-tint active:opacity-70"
       >
         <Icon name="image" color="muted" />
         <Image
