@@ -8,7 +8,7 @@ import { useText } from '@/locales/use-text';
 
 /** Selects an Indian state or union territory. The value is its two-digit GST code, or '' when there is none. */
 export function StateField<Values extends FieldValues, Output>(
-  props: FormFieldProps<Values, Output> & { hint?: string },
+  props: FormFieldProps<Values, Output> & { label?: string; hint?: string },
 ): ReactElement {
   const { settings } = useText();
   const stateOptions = Object.entries(settings.states)
@@ -18,8 +18,8 @@ export function StateField<Values extends FieldValues, Output>(
 
   return (
     <FormSelectField
-      {...props}
       label={settings.state}
+      {...props}
       options={options as Option<FieldPathValue<Values, FieldPath<Values>>>[]}
     />
   );
