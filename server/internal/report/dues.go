@@ -52,33 +52,19 @@ type CustomerDue struct {
 	Phone      string      `json:"phone"`
 	Amount     model.Money `json:"amount"`
 	TripCount  int         `json:"trip_count"`
-	DueSince   time.Time   `json:"due_since" doc:"Of the oldest trip"`
+	DueSince   time.Time   `json:"due_since" doc:"When the oldest trip ended or was cancelled"`
 }
 
-// TripDue is one trip with a balance due.
-type TripDue struct {
-	TripID       uuid.UUID        `json:"trip_id" format:"uuid"`
-	Number       string           `json:"number"`
-	Status       model.TripStatus `json:"status"`
-	Pickup       string           `json:"pickup"`
-	Drop         string           `json:"drop"`
-	AgreedAmount model.Money      `json:"agreed_amount"`
-	PaidAmount   model.Money      `json:"paid_amount"`
-	BalanceDue   model.Money      `json:"balance_due"`
-	DueSince     time.Time        `json:"due_since" doc:"When the trip ended or was cancelled"`
-}
-
-// DuesQuery filters and pages a list of dues.
+// DuesQuery filters and pages the customers who owe money.
 type DuesQuery struct {
-	Age        DueAge    `query:"age"`
-	CustomerID uuid.UUID `query:"customer_id" format:"uuid"`
+	Age DueAge `query:"age"`
 	database.PageRequest
 }
 
 // GetDues returns the amount due, in total and by age.
 func (s Service) GetDues(ctx context.Context, actor model.Actor) (Dues, error) {
 	var rows []AgeDue
-	err := s.selectDueTrips(ctx, actor, DuesQuery{}).
+	err := s.selectDueTrips(ctx, actor).
 		Select("age, sum(balance_due) AS amount, count(*) AS trip_count").
 		Group("age").
 		Scan(&rows).Error
@@ -97,9 +83,12 @@ func (s Service) GetDues(ctx context.Context, actor model.Actor) (Dues, error) {
 
 // ListCustomerDues returns the customers who owe money, largest amount first.
 func (s Service) ListCustomerDues(ctx context.Context, actor model.Actor, query DuesQuery) (database.Page[CustomerDue], error) {
-	totals := s.selectDueTrips(ctx, actor, query).
+	totals := s.selectDueTrips(ctx, actor).
 		Select("customer_id, sum(balance_due) AS amount, count(*) AS trip_count, min(due_since) AS due_since").
 		Group("customer_id")
+	if query.Age != "" {
+		totals = totals.Where("age = ?", query.Age)
+	}
 	// A subquery runs only for the rows of the page, which a join would not.
 	customers := s.DB.WithContext(ctx).Table("(?) AS totals", totals).Select(`totals.*,
 		(SELECT name FROM customers WHERE id = customer_id), (SELECT phone FROM customers WHERE id = customer_id)`)
@@ -112,37 +101,19 @@ func (s Service) ListCustomerDues(ctx context.Context, actor model.Actor, query 
 	})
 }
 
-// ListTripDues returns the trips with a balance due, oldest first.
-func (s Service) ListTripDues(ctx context.Context, actor model.Actor, query DuesQuery) (database.Page[TripDue], error) {
-	return database.FindPage(s.selectDueTrips(ctx, actor, query), query.PageRequest, database.Order[TripDue]{
-		Columns: []string{"due_since", "trip_id"},
-		GetKey:  func(row TripDue) []any { return []any{row.DueSince, row.TripID} },
-	})
-}
-
-// selectDueTrips returns a query with the columns of TripDue, customer_id and age.
-func (s Service) selectDueTrips(ctx context.Context, actor model.Actor, filter DuesQuery) *gorm.DB {
-	const dueSince = "coalesce(cancelled_at, ended_at)"
+// selectDueTrips returns a query with the columns customer_id, balance_due, due_since and age.
+func (s Service) selectDueTrips(ctx context.Context, actor model.Actor) *gorm.DB {
 	today := model.NewDate(s.Now(), actor.Location)
 	db := s.DB.WithContext(ctx)
 
-	trips := db.Table("trips").
-		Select(`id AS trip_id, number, status, pickup, "drop", customer_id, agreed_amount, paid_amount, balance_due, `+
-			dueSince+` AS due_since, CASE WHEN `+
-			dueSince+` >= ? THEN ? WHEN `+dueSince+` >= ? THEN ? WHEN `+dueSince+` >= ? THEN ? ELSE ? END AS age`,
+	trips := db.Table("trips, coalesce(cancelled_at, ended_at) AS due_since").
+		Select(`customer_id, balance_due, due_since,
+			CASE WHEN due_since >= ? THEN ? WHEN due_since >= ? THEN ? WHEN due_since >= ? THEN ? ELSE ? END AS age`,
 			today.AddDays(-30).StartIn(actor.Location), AgeUpTo30Days,
 			today.AddDays(-60).StartIn(actor.Location), AgeUpTo60Days,
 			today.AddDays(-90).StartIn(actor.Location), AgeUpTo90Days,
 			AgeOver90Days).
 		Where("org_id = ?", actor.OrgID).
 		Where(model.TripDueCondition)
-
-	query := db.Table("(?) AS due_trips", trips)
-	if filter.Age != "" {
-		query = query.Where("age = ?", filter.Age)
-	}
-	if filter.CustomerID != uuid.Nil {
-		query = query.Where("customer_id = ?", filter.CustomerID)
-	}
-	return query
+	return db.Table("(?) AS due_trips", trips)
 }

@@ -115,7 +115,6 @@ func buildEntryExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB, 
 // buildInvoiceExport lists invoices and credit notes, each on its own date. A credit note's amounts are negative.
 func buildInvoiceExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB, []column) {
 	query := db.Table("invoices").
-		Joins("JOIN trips ON trips.id = invoices.trip_id").
 		Joins(`CROSS JOIN LATERAL (VALUES
 			('invoice', invoices.number, invoices.issue_date, 1, NULL),
 			('credit_note', invoices.credit_note_number, invoices.credit_note_date, -1, invoices.number)
@@ -128,11 +127,12 @@ func buildInvoiceExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB
 		{"Type", "documents.type", formatEnum},
 		{"Number", "documents.number", formatText},
 		{"Against invoice", "documents.reversed_number", formatText},
-		{"Trip", "trips.number", formatText},
+		{"Trip", "invoices.trip_number", formatText},
 		{"Customer", "invoices.customer_name", formatText},
 		{"Customer tax ID", "invoices.customer_tax_id", formatText},
 		{"Place of supply", "invoices.place_of_supply", formatText},
 		{"SAC", "invoices.sac", formatText},
+		{"Reverse charge", "CASE WHEN invoices.reverse_charge THEN 'Yes' ELSE 'No' END", formatPlain},
 		{"Taxable value", "documents.sign * invoices.taxable_value", formatPlain},
 		{"Tax %", "invoices.tax_pct", formatPlain},
 		{"CGST", "documents.sign * invoices.cgst", formatPlain},

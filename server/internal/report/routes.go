@@ -70,13 +70,6 @@ func RegisterRoutes(router *httpapi.Router, deps feature.Dependencies) {
 	})
 
 	httpapi.Register(router, httpapi.Operation{
-		ID: "listTripDues", Method: http.MethodGet, Path: "/dues/trips", Access: httpapi.Office,
-		Summary: "List the trips with a balance due, oldest first",
-	}, func(ctx context.Context, actor model.Actor, input *DuesQuery) (*httpapi.Response[database.Page[TripDue]], error) {
-		return httpapi.Respond(service.ListTripDues(ctx, actor, *input))
-	})
-
-	httpapi.Register(router, httpapi.Operation{
 		ID: "exportCsv", Method: http.MethodGet, Path: "/exports/{kind}", Access: httpapi.Office,
 		Summary: "Download a period's records as CSV", ContentType: "text/csv",
 	}, func(_ context.Context, actor model.Actor, input *exportInput) (*huma.StreamResponse, error) {

@@ -31,7 +31,7 @@ func (s Service) ListTripEarnings(ctx context.Context, actor model.Actor, period
 
 	// Each trip is represented by its last entry, so a page reads only its own trips instead of grouping the period.
 	totals := db.Table("trip_entries").
-		Select(totalsColumns+", (array_agg(id ORDER BY created_at DESC, id DESC))[1] AS last_entry_id").
+		Select(totalsColumns + ", (array_agg(id ORDER BY created_at DESC, id DESC))[1] AS last_entry_id").
 		Where("trip_id = entries.trip_id").
 		Where(moneyCondition).
 		Where(period.buildCondition("created_at", actor.Location))
