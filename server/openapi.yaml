@@ -22,6 +22,44 @@ components:
         - amount
         - trip_count
       type: object
+    AssignmentRequest:
+      additionalProperties: false
+      properties:
+        driver_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        vehicle_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+      required:
+        - driver_id
+        - vehicle_id
+      type: object
+    AssignmentWarning:
+      additionalProperties: false
+      properties:
+        code:
+          enum:
+            - licence_expires
+            - too_few_seats
+            - insurance_expires
+            - permit_expires
+            - fitness_expires
+            - pollution_expires
+          type: string
+        expiry_date:
+          description: Set for every code except too_few_seats.
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+      required:
+        - code
+      type: object
     Attention:
       additionalProperties: false
       properties:
@@ -55,6 +93,46 @@ components:
         - due_amount
         - rejected_count
         - expiring_documents
+      type: object
+    Availability:
+      additionalProperties: false
+      properties:
+        drivers:
+          description: By name.
+          items:
+            $ref: "#/components/schemas/DriverOption"
+          type: array
+        vehicles:
+          description: By registration number.
+          items:
+            $ref: "#/components/schemas/VehicleOption"
+          type: array
+      required:
+        - drivers
+        - vehicles
+      type: object
+    BookingDefaults:
+      additionalProperties: false
+      properties:
+        recent_places:
+          description: Pickup and drop places, most recent first.
+          items:
+            type: string
+          type: array
+        tax_pct:
+          description: The organization's default rate or, if that is 0, the last one used.
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        vehicle_types:
+          description: The types of the active vehicles.
+          items:
+            type: string
+          type: array
+      required:
+        - tax_pct
+        - recent_places
+        - vehicle_types
       type: object
     CashBalance:
       additionalProperties: false
@@ -232,6 +310,38 @@ components:
         - category
         - amount
       type: object
+    Contact:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+        - id
+        - name
+        - phone
+      type: object
+    ConvertQuotationRequest:
+      additionalProperties: false
+      properties:
+        confirm_unaccepted:
+          description: Required to convert a quotation that is only sent.
+          type: boolean
+        driver_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        vehicle_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+      type: object
     CreateCashTransferRequest:
       additionalProperties: false
       properties:
@@ -261,6 +371,389 @@ components:
         - member_id
         - type
         - amount
+      type: object
+    CreateCustomerRequest:
+      additionalProperties: false
+      properties:
+        address:
+          maxLength: 500
+          type: string
+        client_id:
+          format: uuid
+          type: string
+        email:
+          maxLength: 254
+          type:
+            - string
+            - "null"
+        name:
+          maxLength: 120
+          minLength: 1
+          type: string
+        notes:
+          maxLength: 2000
+          type: string
+        phone:
+          maxLength: 30
+          minLength: 1
+          type: string
+        state_code:
+          maxLength: 2
+          type: string
+        tax_id:
+          maxLength: 40
+          type:
+            - string
+            - "null"
+      required:
+        - name
+        - phone
+      type: object
+    CreateEntryRequest:
+      additionalProperties: false
+      properties:
+        amount:
+          description: Expense, payment and refund only, and required there.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        cash_member_id:
+          description: The driver whose cash moved, or null for the office. Defaults to the author if they drive the trip, for an expense or a cash payment.
+          format: uuid
+          type:
+            - string
+            - "null"
+        category:
+          description: Expense only, and required there.
+          enum:
+            - fuel
+            - toll
+            - parking
+            - food
+            - driver_allowance
+            - repair
+            - other
+          type: string
+        client_id:
+          description: Identifies the action, so that a retry stores nothing twice.
+          format: uuid
+          type: string
+        created_at:
+          description: The device's time. An implausible one becomes the server's.
+          format: date-time
+          type: string
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lng:
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        method:
+          description: Payment and refund only, and required there.
+          enum:
+            - cash
+            - upi
+            - card
+            - bank
+            - other
+          type: string
+        odometer:
+          description: Required on an odometer entry.
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
+        place:
+          description: Required on a checkpoint.
+          maxLength: 200
+          type: string
+        text:
+          description: Required on a note.
+          maxLength: 2000
+          type: string
+        type:
+          enum:
+            - odometer
+            - checkpoint
+            - expense
+            - payment
+            - refund
+            - note
+            - photo
+          type: string
+      required:
+        - type
+        - client_id
+      type: object
+    CreateQuotationRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        drop:
+          maxLength: 200
+          minLength: 1
+          type: string
+        end_at:
+          description: After start_at, by at most 366 days.
+          format: date-time
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          maxItems: 100
+          minItems: 1
+          type: array
+        pax:
+          format: int64
+          maximum: 999
+          minimum: 1
+          type: integer
+        pickup:
+          maxLength: 200
+          minLength: 1
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        valid_until:
+          description: The last valid day, in the organization's time zone.
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        vehicle_type:
+          maxLength: 60
+          type: string
+      required:
+        - valid_until
+        - customer_id
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - pax
+        - items
+      type: object
+    CreateSavedRateRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        description:
+          maxLength: 200
+          minLength: 1
+          type: string
+        rate:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        vehicle_type:
+          maxLength: 60
+          type:
+            - string
+            - "null"
+      required:
+        - description
+        - rate
+      type: object
+    CreateTripRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        driver_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        drop:
+          maxLength: 200
+          minLength: 1
+          type: string
+        end_at:
+          description: After start_at, by at most 366 days.
+          format: date-time
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          maxItems: 100
+          minItems: 1
+          type: array
+        pax:
+          format: int64
+          maximum: 999
+          minimum: 1
+          type: integer
+        pickup:
+          maxLength: 200
+          minLength: 1
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        vehicle_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        vehicle_type:
+          maxLength: 60
+          type: string
+      required:
+        - customer_id
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - pax
+        - items
+      type: object
+    CreateVehicleRequest:
+      additionalProperties: false
+      properties:
+        active:
+          description: Deactivating takes the vehicle off its trips that have not started.
+          type: boolean
+        client_id:
+          format: uuid
+          type: string
+        fitness_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        insurance_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        odometer_km:
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
+        permit_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        pollution_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        reg_no:
+          maxLength: 20
+          minLength: 1
+          type: string
+        seats:
+          format: int64
+          maximum: 200
+          minimum: 1
+          type: integer
+        type:
+          maxLength: 60
+          minLength: 1
+          type: string
+      required:
+        - reg_no
+        - type
+        - seats
+        - odometer_km
+      type: object
+    Customer:
+      additionalProperties: false
+      properties:
+        address:
+          type: string
+        archived:
+          type: boolean
+        created_at:
+          format: date-time
+          type: string
+        due_amount:
+          description: Owed on completed and cancelled trips. Absent in lists.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        email:
+          type:
+            - string
+            - "null"
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        notes:
+          type: string
+        phone:
+          type: string
+        state_code:
+          description: Two-digit GST state code, or empty.
+          type: string
+        tax_id:
+          type:
+            - string
+            - "null"
+        updated_at:
+          format: date-time
+          type: string
+      required:
+        - id
+        - name
+        - phone
+        - email
+        - tax_id
+        - address
+        - state_code
+        - notes
+        - archived
+        - created_at
+        - updated_at
       type: object
     CustomerDue:
       additionalProperties: false
@@ -325,6 +818,29 @@ components:
         - quotations
         - attention
         - first_steps
+      type: object
+    DriverOption:
+      additionalProperties: false
+      properties:
+        conflict:
+          $ref: "#/components/schemas/TripConflict"
+          description: The earliest overlapping trip. Absent when free.
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        warnings:
+          items:
+            $ref: "#/components/schemas/AssignmentWarning"
+          type: array
+      required:
+        - id
+        - name
+        - phone
+        - warnings
       type: object
     Dues:
       additionalProperties: false
@@ -466,19 +982,214 @@ components:
         - expenses
         - net
       type: object
+    Entry:
+      additionalProperties: false
+      properties:
+        amount:
+          description: Also a price_change's new amount, a cancellation's fee and a closure's write-off.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type:
+            - string
+            - "null"
+        author_id:
+          format: uuid
+          type: string
+        author_name:
+          type: string
+        cash_member_id:
+          description: The driver whose cash moved; null for the office.
+          format: uuid
+          type:
+            - string
+            - "null"
+        category:
+          enum:
+            - fuel
+            - toll
+            - parking
+            - food
+            - driver_allowance
+            - repair
+            - other
+          type:
+            - string
+            - "null"
+        client_id:
+          format: uuid
+          type: string
+        created_at:
+          description: When the device captured the entry.
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        lat:
+          format: double
+          type:
+            - number
+            - "null"
+        lng:
+          format: double
+          type:
+            - number
+            - "null"
+        method:
+          enum:
+            - cash
+            - upi
+            - card
+            - bank
+            - other
+          type:
+            - string
+            - "null"
+        odometer:
+          format: int64
+          type:
+            - integer
+            - "null"
+        photo_key:
+          type:
+            - string
+            - "null"
+        place:
+          type:
+            - string
+            - "null"
+        previous_amount:
+          description: Set on a price_change.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type:
+            - string
+            - "null"
+        previous_odometer:
+          description: Set on an odometer_correction.
+          format: int64
+          type:
+            - integer
+            - "null"
+        reading:
+          description: Set on an odometer_correction.
+          enum:
+            - start
+            - end
+          type:
+            - string
+            - "null"
+        received_at:
+          description: When the server stored the entry.
+          format: date-time
+          type: string
+        status:
+          description: The new status, on a status entry.
+          enum:
+            - unassigned
+            - scheduled
+            - in_progress
+            - completed
+            - closed
+            - cancelled
+          type:
+            - string
+            - "null"
+        text:
+          type:
+            - string
+            - "null"
+        trip_id:
+          format: uuid
+          type: string
+        type:
+          enum:
+            - status
+            - odometer
+            - checkpoint
+            - expense
+            - payment
+            - refund
+            - note
+            - photo
+            - price_change
+            - odometer_correction
+          type: string
+        void_reason:
+          type:
+            - string
+            - "null"
+        voided:
+          type: boolean
+        voided_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - trip_id
+        - client_id
+        - author_id
+        - author_name
+        - type
+        - status
+        - amount
+        - previous_amount
+        - category
+        - method
+        - cash_member_id
+        - odometer
+        - previous_odometer
+        - reading
+        - place
+        - text
+        - photo_key
+        - lat
+        - lng
+        - created_at
+        - received_at
+        - voided
+        - void_reason
+        - voided_at
+      type: object
     ErrorCode:
       enum:
+        - assignment_conflict
+        - client_id_in_use
+        - customer_archived
+        - driver_unavailable
+        - duplicate_reg_no
+        - entry_not_voidable
         - forbidden
         - internal
+        - invalid_quotation_status
         - malformed_request
         - member_deactivated
         - no_organization
         - not_found
+        - odometer_below_start
+        - odometer_below_vehicle
+        - odometer_too_high
+        - other_trip_in_progress
+        - payment_refunded
+        - quotation_unaccepted
         - rate_limited
+        - refund_exceeds_paid
         - too_large
+        - trip_cancelled
+        - trip_closed
+        - trip_ended
+        - trip_in_progress
+        - trip_invoiced
+        - trip_not_started
+        - trip_reassigned
+        - trip_unassigned
         - unauthenticated
         - unavailable
         - validation_failed
+        - vehicle_inactive
+        - write_off_unconfirmed
       type: string
     ExpiringDocument:
       additionalProperties: false
@@ -549,12 +1260,74 @@ components:
       required:
         - status
       type: object
+    LineItem:
+      additionalProperties: false
+      properties:
+        description:
+          maxLength: 200
+          minLength: 1
+          type: string
+        qty:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        rate:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - description
+        - qty
+        - rate
+      type: object
+    OdometerCorrectionRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        odometer:
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
+        reading:
+          enum:
+            - start
+            - end
+          type: string
+        reason:
+          maxLength: 500
+          minLength: 1
+          type: string
+      required:
+        - client_id
+        - reading
+        - odometer
+        - reason
+      type: object
     PageCashMovement:
       additionalProperties: false
       properties:
         items:
           items:
             $ref: "#/components/schemas/CashMovement"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageCustomer:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Customer"
           type: array
         next_cursor:
           description: Null on the last page
@@ -581,12 +1354,92 @@ components:
         - items
         - next_cursor
       type: object
+    PageEntry:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Entry"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageQuotation:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Quotation"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageSavedRate:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/SavedRate"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageTrip:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Trip"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
     PageTripEarnings:
       additionalProperties: false
       properties:
         items:
           items:
             $ref: "#/components/schemas/TripEarnings"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageVehicle:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Vehicle"
           type: array
         next_cursor:
           description: Null on the last page
@@ -623,6 +1476,102 @@ components:
         - detail
         - params
       type: object
+    Quotation:
+      additionalProperties: false
+      properties:
+        created_at:
+          format: date-time
+          type: string
+        customer:
+          $ref: "#/components/schemas/Contact"
+        customer_id:
+          format: uuid
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        drop:
+          type: string
+        end_at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          type: array
+        number:
+          type: string
+        pax:
+          format: int64
+          type: integer
+        pickup:
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        status:
+          enum:
+            - draft
+            - sent
+            - accepted
+            - rejected
+            - expired
+            - converted
+          type: string
+        subtotal:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        total:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        trip_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        updated_at:
+          format: date-time
+          type: string
+        valid_until:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        vehicle_type:
+          description: The requested type; empty for any.
+          type: string
+      required:
+        - id
+        - number
+        - status
+        - items
+        - valid_until
+        - trip_id
+        - created_at
+        - updated_at
+        - customer_id
+        - customer
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - vehicle_type
+        - pax
+        - discount
+        - tax_pct
+        - subtotal
+        - total
+      type: object
     QuotationCounts:
       additionalProperties: false
       properties:
@@ -641,6 +1590,251 @@ components:
         - open_count
         - accepted_count
         - expiring_count
+      type: object
+    QuotationStatusRequest:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - sent
+            - accepted
+            - rejected
+          type: string
+      required:
+        - status
+      type: object
+    SavedRate:
+      additionalProperties: false
+      properties:
+        description:
+          type: string
+        id:
+          format: uuid
+          type: string
+        rate:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        vehicle_type:
+          description: Null if the rate applies to any vehicle.
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - description
+        - rate
+        - vehicle_type
+      type: object
+    Trip:
+      additionalProperties: false
+      properties:
+        agreed_amount:
+          description: The price's total, or cancellation_fee once cancelled.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        balance_due:
+          description: Negative when the customer is in credit.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        cancellation_fee:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        cancelled_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+        closed_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+        created_at:
+          format: date-time
+          type: string
+        customer:
+          $ref: "#/components/schemas/Contact"
+        customer_id:
+          format: uuid
+          type: string
+        distance_km:
+          format: int64
+          type:
+            - integer
+            - "null"
+        driver:
+          $ref: "#/components/schemas/Contact"
+        driver_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        drop:
+          type: string
+        end_at:
+          format: date-time
+          type: string
+        end_odo:
+          format: int64
+          type:
+            - integer
+            - "null"
+        ended_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+        expense_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        id:
+          format: uuid
+          type: string
+        invoice_id:
+          description: The live invoice. Single trip, office only.
+          format: uuid
+          type: string
+        last_lat:
+          format: double
+          type:
+            - number
+            - "null"
+        last_lng:
+          format: double
+          type:
+            - number
+            - "null"
+        last_loc_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+        location_shared:
+          type: boolean
+        number:
+          type: string
+        paid_amount:
+          description: Payments less refunds.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        pax:
+          format: int64
+          type: integer
+        pickup:
+          type: string
+        price:
+          $ref: "#/components/schemas/TripPrice"
+          description: Single trip, office only.
+        quotation_id:
+          description: Single trip, office only.
+          format: uuid
+          type: string
+        signature:
+          description: SVG path data. Single trip only.
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        start_odo:
+          format: int64
+          type:
+            - integer
+            - "null"
+        started_at:
+          format: date-time
+          type:
+            - string
+            - "null"
+        status:
+          enum:
+            - unassigned
+            - scheduled
+            - in_progress
+            - completed
+            - closed
+            - cancelled
+          type: string
+        updated_at:
+          format: date-time
+          type: string
+        vehicle:
+          $ref: "#/components/schemas/TripVehicle"
+        vehicle_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        vehicle_type:
+          description: The requested type; empty for any.
+          type: string
+        warnings:
+          description: Single trip, office only. Empty after the start.
+          items:
+            $ref: "#/components/schemas/AssignmentWarning"
+          type: array
+        written_off_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - id
+        - number
+        - status
+        - driver_id
+        - vehicle_id
+        - agreed_amount
+        - cancellation_fee
+        - paid_amount
+        - expense_amount
+        - written_off_amount
+        - balance_due
+        - start_odo
+        - end_odo
+        - distance_km
+        - started_at
+        - ended_at
+        - closed_at
+        - cancelled_at
+        - location_shared
+        - last_lat
+        - last_lng
+        - last_loc_at
+        - created_at
+        - updated_at
+        - customer_id
+        - customer
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - vehicle_type
+        - pax
+      type: object
+    TripConflict:
+      additionalProperties: false
+      properties:
+        end_at:
+          format: date-time
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        trip_id:
+          format: uuid
+          type: string
+        trip_number:
+          type: string
+      required:
+        - trip_id
+        - trip_number
+        - start_at
+        - end_at
       type: object
     TripCounts:
       additionalProperties: false
@@ -763,6 +1957,397 @@ components:
         - end_at
         - has_driver
       type: object
+    TripPrice:
+      additionalProperties: false
+      properties:
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          type: array
+        subtotal:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        total:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - items
+        - discount
+        - tax_pct
+        - subtotal
+        - total
+      type: object
+    TripStatusRequest:
+      additionalProperties: false
+      properties:
+        cancellation_fee:
+          description: "On cancelling: the fee, including tax."
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        client_id:
+          description: Identifies the action, so that a retry stores nothing twice.
+          format: uuid
+          type: string
+        confirm_write_off:
+          description: Required to close with a balance due, which is written off.
+          type: boolean
+        created_at:
+          description: The device's time. An implausible one becomes the server's.
+          format: date-time
+          type: string
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type:
+            - number
+            - "null"
+        lng:
+          format: double
+          maximum: 180
+          minimum: -180
+          type:
+            - number
+            - "null"
+        odometer:
+          description: Required to start and to end.
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
+        shorten_end_at:
+          description: "On closing a trip that ended early: moves end_at back to ended_at."
+          type: boolean
+        signature:
+          description: "On ending: the guest's signature as SVG path data."
+          maxLength: 16000
+          pattern: ^[ML0-9 ]*$
+          type: string
+        status:
+          enum:
+            - in_progress
+            - completed
+            - closed
+            - cancelled
+          type: string
+        text:
+          description: "Required to cancel: the reason."
+          maxLength: 2000
+          type: string
+      required:
+        - status
+        - client_id
+      type: object
+    TripVehicle:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        odometer_km:
+          format: int64
+          type: integer
+        reg_no:
+          type: string
+        seats:
+          format: int64
+          type: integer
+        type:
+          type: string
+      required:
+        - id
+        - reg_no
+        - type
+        - seats
+        - odometer_km
+      type: object
+    UpdateCustomerRequest:
+      additionalProperties: false
+      properties:
+        address:
+          maxLength: 500
+          type: string
+        archived:
+          type: boolean
+        email:
+          maxLength: 254
+          type:
+            - string
+            - "null"
+        name:
+          maxLength: 120
+          minLength: 1
+          type: string
+        notes:
+          maxLength: 2000
+          type: string
+        phone:
+          maxLength: 30
+          minLength: 1
+          type: string
+        state_code:
+          maxLength: 2
+          type: string
+        tax_id:
+          maxLength: 40
+          type:
+            - string
+            - "null"
+      type: object
+    UpdateQuotationRequest:
+      additionalProperties: false
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        drop:
+          maxLength: 200
+          minLength: 1
+          type: string
+        end_at:
+          description: After start_at, by at most 366 days.
+          format: date-time
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          maxItems: 100
+          minItems: 1
+          type: array
+        pax:
+          format: int64
+          maximum: 999
+          minimum: 1
+          type: integer
+        pickup:
+          maxLength: 200
+          minLength: 1
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        valid_until:
+          description: The last valid day, in the organization's time zone.
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        vehicle_type:
+          maxLength: 60
+          type: string
+      required:
+        - valid_until
+        - customer_id
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - pax
+        - items
+      type: object
+    UpdateSavedRateRequest:
+      additionalProperties: false
+      properties:
+        description:
+          maxLength: 200
+          minLength: 1
+          type: string
+        rate:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        vehicle_type:
+          maxLength: 60
+          type:
+            - string
+            - "null"
+      required:
+        - description
+        - rate
+      type: object
+    UpdateTripRequest:
+      additionalProperties: false
+      properties:
+        cancellation_fee:
+          description: The only editable field of a cancelled trip.
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        customer_id:
+          description: Until the start.
+          format: uuid
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        drop:
+          maxLength: 200
+          minLength: 1
+          type: string
+        end_at:
+          format: date-time
+          type: string
+        items:
+          description: Replaces all lines.
+          items:
+            $ref: "#/components/schemas/LineItem"
+          maxItems: 100
+          minItems: 1
+          type: array
+        pax:
+          description: Until the start.
+          format: int64
+          maximum: 999
+          minimum: 1
+          type: integer
+        pickup:
+          maxLength: 200
+          minLength: 1
+          type: string
+        start_at:
+          description: Until the start.
+          format: date-time
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        vehicle_type:
+          description: Until the start.
+          maxLength: 60
+          type: string
+      type: object
+    UpdateVehicleRequest:
+      additionalProperties: false
+      properties:
+        active:
+          description: Deactivating takes the vehicle off its trips that have not started.
+          type: boolean
+        fitness_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        insurance_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        odometer_km:
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
+        permit_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        pollution_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        reg_no:
+          maxLength: 20
+          minLength: 1
+          type: string
+        seats:
+          format: int64
+          maximum: 200
+          minimum: 1
+          type: integer
+        type:
+          maxLength: 60
+          minLength: 1
+          type: string
+      type: object
+    Vehicle:
+      additionalProperties: false
+      properties:
+        active:
+          type: boolean
+        fitness_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        id:
+          format: uuid
+          type: string
+        insurance_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        odometer_km:
+          format: int64
+          type: integer
+        permit_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        pollution_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        reg_no:
+          type: string
+        seats:
+          format: int64
+          type: integer
+        type:
+          type: string
+      required:
+        - id
+        - reg_no
+        - type
+        - seats
+        - odometer_km
+        - active
+        - insurance_expiry
+        - permit_expiry
+        - fitness_expiry
+        - pollution_expiry
+      type: object
     VehicleDistance:
       additionalProperties: false
       properties:
@@ -779,7 +2364,48 @@ components:
         - reg_no
         - distance_km
       type: object
+    VehicleOption:
+      additionalProperties: false
+      properties:
+        conflict:
+          $ref: "#/components/schemas/TripConflict"
+          description: The earliest overlapping trip. Absent when free.
+        id:
+          format: uuid
+          type: string
+        odometer_km:
+          format: int64
+          type: integer
+        reg_no:
+          type: string
+        seats:
+          format: int64
+          type: integer
+        type:
+          type: string
+        warnings:
+          items:
+            $ref: "#/components/schemas/AssignmentWarning"
+          type: array
+      required:
+        - id
+        - reg_no
+        - type
+        - seats
+        - odometer_km
+        - warnings
+      type: object
     VoidCashTransferRequest:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          minLength: 1
+          type: string
+      required:
+        - reason
+      type: object
+    VoidEntryRequest:
       additionalProperties: false
       properties:
         reason:
@@ -799,6 +2425,26 @@ info:
   version: 1.0.0
 openapi: 3.1.0
 paths:
+  /booking-defaults:
+    get:
+      operationId: getBookingDefaults
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BookingDefaults"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the suggested values for a new quotation or trip
+      x-access: office
   /cash:
     get:
       operationId: getCashSummary
@@ -927,6 +2573,157 @@ paths:
       security:
         - bearer: []
       summary: Void a cash transfer; idempotent
+      x-access: office
+  /customers:
+    get:
+      operationId: listCustomers
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Part of the name or phone number.
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Part of the name or phone number.
+            maxLength: 100
+            type: string
+        - description: Customers with this number, however either is written.
+          explode: false
+          in: query
+          name: phone
+          schema:
+            description: Customers with this number, however either is written.
+            maxLength: 30
+            type: string
+        - description: Lists the archived customers instead of the others.
+          explode: false
+          in: query
+          name: archived
+          schema:
+            description: Lists the archived customers instead of the others.
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageCustomer"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List customers
+      x-access: office
+    post:
+      operationId: createCustomer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateCustomerRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Customer"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Customer"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a customer
+      x-access: office
+  /customers/{id}:
+    get:
+      operationId: getCustomer
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Customer"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a customer
+      x-access: office
+    patch:
+      operationId: updateCustomer
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateCustomerRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Customer"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a customer
       x-access: office
   /dashboard:
     get:
@@ -1183,6 +2980,235 @@ paths:
           description: Error
       summary: Check that the process is running
       x-access: public
+  /quotations:
+    get:
+      operationId: listQuotations
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Part of the number, a place or the customer's name.
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Part of the number, a place or the customer's name.
+            maxLength: 100
+            type: string
+        - explode: false
+          in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            items:
+              enum:
+                - draft
+                - sent
+                - accepted
+                - rejected
+                - expired
+                - converted
+              type: string
+            maxItems: 6
+            type: array
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageQuotation"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List quotations
+      x-access: office
+    post:
+      operationId: createQuotation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateQuotationRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quotation"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quotation"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a quotation
+      x-access: office
+  /quotations/{id}:
+    get:
+      operationId: getQuotation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quotation"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a quotation
+      x-access: office
+    put:
+      operationId: updateQuotation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateQuotationRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quotation"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a quotation
+      x-access: office
+  /quotations/{id}/convert:
+    post:
+      operationId: convertQuotation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConvertQuotationRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Convert a quotation to a trip
+      x-access: office
+  /quotations/{id}/status:
+    post:
+      operationId: changeQuotationStatus
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuotationStatusRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quotation"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Mark a quotation sent, accepted or rejected
+      x-access: office
   /readyz:
     get:
       operationId: checkReadiness
@@ -1201,3 +3227,730 @@ paths:
           description: Error
       summary: Check that PostgreSQL answers
       x-access: public
+  /saved-rates:
+    get:
+      operationId: listSavedRates
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageSavedRate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List saved rates
+      x-access: office
+    post:
+      operationId: createSavedRate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateSavedRateRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedRate"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedRate"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a saved rate
+      x-access: office
+  /saved-rates/{id}:
+    delete:
+      operationId: deleteSavedRate
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a saved rate
+      x-access: office
+    put:
+      operationId: updateSavedRate
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateSavedRateRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedRate"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a saved rate
+      x-access: office
+  /trips:
+    get:
+      operationId: listTrips
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Part of the number, a place or the customer's name.
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Part of the number, a place or the customer's name.
+            maxLength: 100
+            type: string
+        - explode: false
+          in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            items:
+              enum:
+                - unassigned
+                - scheduled
+                - in_progress
+                - completed
+                - closed
+                - cancelled
+              type: string
+            maxItems: 6
+            type: array
+        - description: Trips that end on or after this date.
+          explode: false
+          in: query
+          name: from
+          schema:
+            description: Trips that end on or after this date.
+            format: date
+            pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+            patternDescription: a date from 2000-01-01 to 2999-12-31
+            type: string
+        - description: Trips that start on or before this date.
+          explode: false
+          in: query
+          name: to
+          schema:
+            description: Trips that start on or before this date.
+            format: date
+            pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+            patternDescription: a date from 2000-01-01 to 2999-12-31
+            type: string
+        - explode: false
+          in: query
+          name: driver_id
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: vehicle_id
+          schema:
+            format: uuid
+            type: string
+        - description: "Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."
+          explode: false
+          in: query
+          name: view
+          schema:
+            description: "Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."
+            enum:
+              - today
+              - upcoming
+              - past
+              - overdue
+              - due
+            type: string
+        - description: By start_at.
+          explode: false
+          in: query
+          name: order
+          schema:
+            default: desc
+            description: By start_at.
+            enum:
+              - asc
+              - desc
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageTrip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List trips
+      x-access: member
+    post:
+      operationId: createTrip
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTripRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a trip
+      x-access: office
+  /trips/{id}:
+    get:
+      operationId: getTrip
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a trip
+      x-access: member
+    patch:
+      operationId: updateTrip
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateTripRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a trip
+      x-access: office
+  /trips/{id}/assignment:
+    put:
+      operationId: assignTrip
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Set a trip's driver and vehicle
+      x-access: office
+  /trips/{id}/availability:
+    get:
+      operationId: getTripAvailability
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Availability"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the drivers and vehicles for a trip
+      x-access: office
+  /trips/{id}/entries:
+    get:
+      operationId: listEntries
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageEntry"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a trip's timeline, oldest first
+      x-access: member
+    post:
+      operationId: createEntry
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateEntryRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entry"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entry"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Add an entry to a trip
+      x-access: member
+  /trips/{id}/entries/{client_id}/void:
+    post:
+      operationId: voidEntry
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: client_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VoidEntryRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entry"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Void an entry
+      x-access: member
+  /trips/{id}/odometer-corrections:
+    post:
+      operationId: correctTripOdometer
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OdometerCorrectionRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Correct a trip's start or end reading
+      x-access: office
+  /trips/{id}/status:
+    post:
+      operationId: changeTripStatus
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TripStatusRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trip"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Start, end, close or cancel a trip
+      x-access: member
+  /vehicles:
+    get:
+      operationId: listVehicles
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Part of the registration number or type.
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Part of the registration number or type.
+            maxLength: 100
+            type: string
+        - description: Leaves out the inactive vehicles.
+          explode: false
+          in: query
+          name: active
+          schema:
+            description: Leaves out the inactive vehicles.
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageVehicle"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List vehicles
+      x-access: office
+    post:
+      operationId: createVehicle
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateVehicleRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Vehicle"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Vehicle"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a vehicle
+      x-access: office
+  /vehicles/{id}:
+    get:
+      operationId: getVehicle
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Vehicle"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a vehicle
+      x-access: office
+    patch:
+      operationId: updateVehicle
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateVehicleRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Vehicle"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a vehicle
+      x-access: office

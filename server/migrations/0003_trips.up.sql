@@ -129,6 +129,7 @@ CREATE UNIQUE INDEX trips_driver_in_progress_key ON trips (driver_id) WHERE stat
 CREATE UNIQUE INDEX trips_vehicle_in_progress_key ON trips (vehicle_id) WHERE status = 'in_progress';
 CREATE INDEX trips_list_idx ON trips (org_id, start_at, id);
 CREATE INDEX trips_end_idx ON trips (org_id, end_at);
+CREATE INDEX trips_created_idx ON trips (org_id, created_at);
 CREATE INDEX trips_status_idx ON trips (org_id, status, start_at, id);
 CREATE INDEX trips_customer_idx ON trips (customer_id, start_at, id);
 CREATE INDEX trips_driver_idx ON trips (driver_id, start_at, id);

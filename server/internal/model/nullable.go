@@ -1,10 +1,11 @@
 package model
 
 import (
-	"encoding/json"
 	"reflect"
 
 	"github.com/danielgtaylor/huma/v2"
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 )
 
 // Nullable is a request field that tells absent from null, which a pointer cannot.
@@ -23,10 +24,10 @@ func (n Nullable[T]) ApplyTo(target **T) {
 	}
 }
 
-// UnmarshalJSON implements json.Unmarshaler.
-func (n *Nullable[T]) UnmarshalJSON(data []byte) error {
+// UnmarshalJSONFrom implements json.UnmarshalerFrom, which keeps the decoder's options in effect.
+func (n *Nullable[T]) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
 	n.Present = true
-	return json.Unmarshal(data, &n.Value)
+	return json.UnmarshalDecode(decoder, &n.Value)
 }
 
 // Schema implements huma.SchemaProvider. T must be a scalar type.

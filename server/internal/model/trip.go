@@ -25,9 +25,17 @@ func (TripStatus) Schema(huma.Registry) *huma.Schema {
 	return NewEnumSchema(TripUnassigned, TripScheduled, TripInProgress, TripCompleted, TripClosed, TripCancelled)
 }
 
-// TripDueCondition is the SQL condition for a trip whose balance the customer owes now.
-// It matches the predicate of the index trips_due_idx.
-const TripDueCondition = "trips.status IN ('completed', 'cancelled') AND trips.balance_due > 0"
+// SQL conditions on trips that lists and reports share.
+const (
+	// TripDueCondition selects the trips whose balance the customer owes now. It is the predicate of trips_due_idx.
+	TripDueCondition = "trips.status IN ('completed', 'cancelled') AND trips.balance_due > 0"
+	// TripOverdueCondition selects the trips in progress past end_at. Its parameter is the current time.
+	TripOverdueCondition = "trips.status = 'in_progress' AND trips.end_at < ?"
+	// TripPeriodCondition selects the trips that touch a period. Its parameters are the start and the exclusive end.
+	TripPeriodCondition = "trips.end_at >= ? AND trips.start_at < ?"
+	// TripTodayCondition selects today's trips. Its parameters are the start and the exclusive end of today.
+	TripTodayCondition = "(trips.status = 'in_progress' OR " + TripPeriodCondition + ")"
+)
 
 // Trip is a booking, from creation to closure.
 type Trip struct {
@@ -74,6 +82,11 @@ type Trip struct {
 // HasDriver reports whether memberID is the trip's current driver.
 func (t Trip) HasDriver(memberID uuid.UUID) bool {
 	return t.DriverID != nil && *t.DriverID == memberID
+}
+
+// IsBeforeStart reports whether the trip is unassigned or scheduled.
+func (t Trip) IsBeforeStart() bool {
+	return t.Status == TripUnassigned || t.Status == TripScheduled
 }
 
 // DistanceKm returns the distance between the readings, or nil until the trip has ended.

@@ -1,0 +1,89 @@
+package trip
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tourmile/server/internal/apierror"
+	"tourmile/server/internal/booking"
+	"tourmile/server/internal/database"
+	"tourmile/server/internal/model"
+)
+
+// ListRequest holds the parameters of the trip list. All filters combine.
+type ListRequest struct {
+	database.PageRequest
+	booking.Filter
+	Statuses  []model.TripStatus `query:"status" maxItems:"6"`
+	From      model.Date         `query:"from" doc:"Trips that end on or after this date."`
+	To        model.Date         `query:"to" doc:"Trips that start on or before this date."`
+	DriverID  uuid.UUID          `query:"driver_id" format:"uuid"`
+	VehicleID uuid.UUID          `query:"vehicle_id" format:"uuid"`
+	View      string             `query:"view" enum:"today,upcoming,past,overdue,due" doc:"Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."`
+	Order     string             `query:"order" enum:"asc,desc" default:"desc" doc:"By start_at."`
+}
+
+// List returns a page of trips without details. A Driver gets only their own.
+func (s Service) List(ctx context.Context, actor model.Actor, request ListRequest) (database.Page[Trip], error) {
+	if request.From != "" && request.To != "" && request.To < request.From {
+		return database.Page[Trip]{}, apierror.NewFieldProblem("to", "must not be before from")
+	}
+	db := s.DB.WithContext(ctx)
+	query := s.applyView(applyFilters(db, actor, request), actor, request.View)
+	page, err := database.FindPage(query, request.PageRequest, database.Order[model.Trip]{
+		Columns:    []string{"start_at", "id"},
+		GetKey:     func(row model.Trip) []any { return []any{row.StartAt, row.ID} },
+		Descending: request.Order == "desc",
+	})
+	if err != nil {
+		return database.Page[Trip]{}, err
+	}
+	trips, err := Summarize(db, actor.OrgID, page.Items...)
+	return database.Page[Trip]{Items: trips, NextCursor: page.NextCursor}, err
+}
+
+func applyFilters(db *gorm.DB, actor model.Actor, request ListRequest) *gorm.DB {
+	query := request.Apply(db, actor.OrgID)
+	if !actor.IsOffice() {
+		query = query.Where("driver_id = ?", actor.MemberID)
+	}
+	if request.DriverID != uuid.Nil {
+		query = query.Where("driver_id = ?", request.DriverID)
+	}
+	if request.VehicleID != uuid.Nil {
+		query = query.Where("vehicle_id = ?", request.VehicleID)
+	}
+	if len(request.Statuses) > 0 {
+		query = query.Where("status IN ?", request.Statuses)
+	}
+	if request.From != "" {
+		query = query.Where("end_at >= ?", request.From.StartIn(actor.Location))
+	}
+	if request.To != "" {
+		query = query.Where("start_at < ?", request.To.EndIn(actor.Location))
+	}
+	return query
+}
+
+func (s Service) applyView(query *gorm.DB, actor model.Actor, view string) *gorm.DB {
+	const upcomingCondition = "status IN ('unassigned', 'scheduled') AND start_at >= ?"
+	today := model.NewDate(s.Now(), actor.Location)
+	todayStart, todayEnd := today.StartIn(actor.Location), today.EndIn(actor.Location)
+	switch view {
+	case "today":
+		return query.Where(model.TripTodayCondition, todayStart, todayEnd)
+	case "upcoming":
+		return query.Where(upcomingCondition, todayEnd)
+	case "past":
+		return query.Where("NOT "+model.TripTodayCondition, todayStart, todayEnd).
+			Where("NOT ("+upcomingCondition+")", todayEnd)
+	case "overdue":
+		return query.Where(model.TripOverdueCondition, s.Now())
+	case "due":
+		return query.Where(model.TripDueCondition)
+	default:
+		return query
+	}
+}
