@@ -10,6 +10,48 @@ const codes: ErrorMessages = {
   unauthenticated: 'You have been signed out. Sign in again.',
   unavailable: 'The server is unavailable right now. Try again in a moment.',
   validation_failed: 'Some details were not accepted. Check them and try again.',
+
+  assignment_conflict: (conflict, format) =>
+    `${conflict.name} is already booked for ${conflict.trip_number}, ${format.dateTime(conflict.start_at)} to ${format.dateTime(conflict.end_at)}.`,
+  client_id_in_use: 'This could not be saved. Discard it and enter it again.',
+  customer_archived: 'This customer is archived. Restore them, or choose another.',
+  driver_unavailable: 'This driver is no longer available. Choose another.',
+  duplicate_reg_no: 'A vehicle with this registration number is already in your fleet.',
+  entry_not_voidable: 'This kind of entry cannot be voided.',
+  invalid_quotation_status: ({ status }) =>
+    ({
+      draft: 'This quotation is still a draft. Mark it sent first.',
+      sent: 'This quotation has already been sent.',
+      accepted: 'This quotation has already been accepted.',
+      rejected: 'This quotation was rejected. Duplicate it to quote again.',
+      expired: 'This quotation has expired. Duplicate it to quote again.',
+      converted: 'This quotation is already a booking.',
+    })[status],
+  odometer_below_start: ({ limit_km }, format) =>
+    `The end reading cannot be below the start reading, ${format.distance(limit_km)}.`,
+  odometer_below_vehicle: ({ limit_km }, format) =>
+    `The reading cannot be below the vehicle’s last one, ${format.distance(limit_km)}.`,
+  odometer_too_high: ({ limit_km }, format) =>
+    `A trip covers 3,000 km at most, so the end reading cannot be above ${format.distance(limit_km)}.`,
+  other_trip_in_progress: ({ resource, trip_number }) =>
+    resource === 'driver'
+      ? `The driver is still on ${trip_number}. End that trip first.`
+      : `The vehicle is still on ${trip_number}. That trip has to end first.`,
+  payment_refunded: 'This payment has been refunded in part or in full. Void the refund first.',
+  quotation_unaccepted: 'The customer has not accepted this quotation yet.',
+  refund_exceeds_paid: ({ paid_amount }, format) =>
+    `A refund cannot be more than the ${format.money(paid_amount)} paid.`,
+  trip_cancelled: 'The office has cancelled this trip.',
+  trip_closed: 'The office has closed this trip, so it cannot be changed.',
+  trip_ended: 'This trip has already ended.',
+  trip_in_progress: 'This trip has already started.',
+  trip_invoiced: 'This trip has an invoice. Issue a credit note first.',
+  trip_not_started: 'This trip has not started yet.',
+  trip_reassigned: 'This trip is no longer assigned to you.',
+  trip_unassigned: 'This trip needs both a driver and a vehicle.',
+  vehicle_inactive: 'This vehicle is inactive. Choose another.',
+  write_off_unconfirmed: ({ balance_due }, format) =>
+    `${format.money(balance_due)} is still due. Record the payment, or confirm writing it off.`,
 };
 
 export const errors = {
