@@ -16,7 +16,12 @@ export const NO_ORGANIZATION_LINKING: Linking = {
   prefixes: PREFIXES,
   config: {
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', CreateOrganization: 'create-organization', WaitingForInvite: 'waiting-for-invite' },
+    screens: {
+      Welcome: 'welcome',
+      CreateOrganization: 'create-organization',
+      WaitingForInvite: 'waiting-for-invite',
+      DeleteAccount: SCREENS.DeleteAccount.path,
+    },
   },
 };
 

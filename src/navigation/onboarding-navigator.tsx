@@ -5,6 +5,7 @@ import { CreateOrganizationScreen } from '@/features/auth/create-organization-sc
 import { SignInScreen } from '@/features/auth/sign-in-screen';
 import { WaitingForInviteScreen } from '@/features/auth/waiting-for-invite-screen';
 import { WelcomeScreen } from '@/features/auth/welcome-screen';
+import { DeleteAccountScreen } from '@/features/profile/delete-account-screen';
 
 import type { RootParamList } from './routes';
 
@@ -18,6 +19,7 @@ export function OnboardingNavigator({ isSignedIn }: { isSignedIn: boolean }): Re
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
           <Stack.Screen name="WaitingForInvite" component={WaitingForInviteScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>
       ) : (
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 
+import { useFormField, type FormFieldProps } from './use-form-field';
 import { ChipGroup, type ChipOption } from '../ui/chips';
 import { Field, type FieldProps } from '../ui/field';
-import { useFormField, type FormFieldProps } from './use-form-field';
 
 /** A single choice that shows all its options as pills. */
 export function FormChipField<Values extends FieldValues, Output, Name extends FieldPath<Values>>({

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 
 import { DateField, DateTimeField } from '../date-field';
-import type { FieldProps } from '../ui/field';
 import { useFormField, type FormFieldProps } from './use-form-field';
+import type { FieldProps } from '../ui/field';
 
 interface FormDateFieldProps extends FieldProps {
   /** `date` holds YYYY-MM-DD, `optionalDate` can also be cleared to null, and `dateTime` holds an RFC 3339 instant. */

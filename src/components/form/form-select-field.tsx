@@ -3,10 +3,10 @@ import type { FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 
 import { useText } from '@/locales/use-text';
 
+import { useFormField, type FormFieldProps } from './use-form-field';
 import { Field, type FieldProps } from '../ui/field';
 import { OptionSheet, type Option } from '../ui/option-sheet';
 import { SelectBox } from '../ui/select-box';
-import { useFormField, type FormFieldProps } from './use-form-field';
 
 /** A single choice that opens its options in a sheet. */
 export function FormSelectField<Values extends FieldValues, Output, Name extends FieldPath<Values>>({

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { SwitchRow } from '../ui/switch-row';
 import type { FormFieldProps } from './use-form-field';
+import { SwitchRow } from '../ui/switch-row';
 
 export function FormSwitchRow<Values extends FieldValues, Output>({
   control,

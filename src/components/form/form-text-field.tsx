@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
+import type { FormFieldProps } from './use-form-field';
 import { FigureField, type FigureFieldProps } from '../ui/figure-field';
 import { TextField, type TextFieldProps } from '../ui/text-field';
-import type { FormFieldProps } from './use-form-field';
 
 type InputBinding = Pick<TextFieldProps, 'ref' | 'value' | 'onChangeText' | 'onBlur' | 'error'>;
 

@@ -1,5 +1,4 @@
 import { activity } from './activity';
-import { errors } from './errors';
 import { auth } from './auth';
 import { bookings } from './bookings';
 import { cash } from './cash';
@@ -10,6 +9,7 @@ import { documents } from './documents';
 import { dues } from './dues';
 import { earnings } from './earnings';
 import { entries } from './entries';
+import { errors } from './errors';
 import { fleet } from './fleet';
 import { invoices } from './invoices';
 import { liveMap } from './live-map';
