@@ -17,7 +17,7 @@ type FieldChange struct {
 }
 
 // ignoredFields repeat what the activity row itself says.
-var ignoredFields = []string{"id", "org_id", "client_id", "updated_at"}
+var ignoredFields = []string{"id", "org_id", "user_id", "client_id", "updated_at"}
 
 func calculateDiff(before, after any) (map[string]FieldChange, error) {
 	beforeFields, err := convertToFields(before)

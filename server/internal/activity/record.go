@@ -101,3 +101,9 @@ func Record(tx *gorm.DB, actor model.Actor, change Change) error {
 	}
 	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error
 }
+
+// EraseDetails removes the stored values from the rows about one record, and gives those rows a new label.
+func EraseDetails(tx *gorm.DB, orgID, entityID uuid.UUID, label string) error {
+	return tx.Model(&model.ActivityLog{}).Where("org_id = ? AND entity_id = ?", orgID, entityID).
+		Updates(map[string]any{"entity_label": label, "diff": "{}"}).Error
+}

@@ -35,7 +35,7 @@ const (
 	EventTripEntry EventName = "trip:entry"
 	// EventTripVoid carries the voided entry.
 	EventTripVoid EventName = "trip:void"
-	// EventTripLocation carries the trip's last position and sharing state.
+	// EventTripLocation carries the trip's new last position.
 	EventTripLocation EventName = "trip:location"
 	// EventTripRemoved carries TripRemoval, to the driver who lost the trip.
 	EventTripRemoved EventName = "trip:removed"
