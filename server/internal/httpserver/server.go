@@ -3,14 +3,19 @@ package httpserver
 
 import (
 	"log/slog"
+	"net/http"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/adaptor"
 
+	"tourmile/server/internal/auth"
 	"tourmile/server/internal/config"
 	"tourmile/server/internal/feature"
 	"tourmile/server/internal/httpapi"
+	"tourmile/server/internal/mail"
+	"tourmile/server/internal/media"
 	"tourmile/server/internal/session"
 )
 
@@ -27,7 +32,17 @@ type Options struct {
 	Config       config.Config
 	Dependencies feature.Dependencies
 	Sessions     *session.Manager
-	Log          *slog.Logger
+	// Sockets serves /socket.io/. It may be nil.
+	Sockets http.Handler
+	Log     *slog.Logger
+}
+
+// NewAuthService returns the sign-in service, which both the routes and the jobs use.
+func (o Options) NewAuthService() auth.Service {
+	return auth.Service{
+		Dependencies: o.Dependencies, Sessions: o.Sessions, Secret: o.Config.JWTSecret, Log: o.Log,
+		Sender: mail.Sender{Settings: o.Config.SMTP}, Photos: media.Store{Directory: o.Config.MediaDirectory},
+	}
 }
 
 // New returns the app and its OpenAPI document. It touches none of the options' resources until a request arrives.
@@ -51,6 +66,9 @@ func New(options Options) (*fiber.App, *huma.OpenAPI) {
 		},
 	})
 	useMiddleware(app, options)
+	if options.Sockets != nil {
+		app.Get("/socket.io/", adaptor.HTTPHandler(options.Sockets))
+	}
 
 	router := httpapi.NewRouter(app, options.Sessions, options.Log)
 	registerRoutes(router, options)

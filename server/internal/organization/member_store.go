@@ -2,6 +2,7 @@ package organization
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -22,6 +23,9 @@ var memberOrder = database.Order[model.Member]{
 func (s Service) ListMembers(ctx context.Context, actor model.Actor, input ListMembersInput) (database.Page[Member], error) {
 	// GORM skips the zero fields of a struct condition, which here are the absent filters.
 	query := s.DB.WithContext(ctx).Where("org_id = ?", actor.OrgID).Where(model.Member{Status: input.Status, Role: input.Role})
+	if text := strings.TrimSpace(input.Query); text != "" {
+		query = query.Where("concat_ws(' ', name, email, phone, regexp_replace(phone, '[^0-9]', '', 'g')) ILIKE ?", database.BuildContainsPattern(text))
+	}
 	if input.CanDrive {
 		query = query.Where("role = ? OR can_drive", model.RoleDriver)
 	}
@@ -68,11 +72,11 @@ func convertDuplicateEmail(err error) error {
 	return err
 }
 
-// checkOtherOwnerExists refuses unless an Owner other than member is active and can sign in.
+// checkOtherOwnerExists refuses unless an Owner other than member is active.
 func checkOtherOwnerExists(tx *gorm.DB, member model.Member) error {
 	var ownerCount int64
 	err := tx.Model(&model.Member{}).
-		Where("org_id = ? AND id <> ? AND role = ? AND status = ? AND user_id IS NOT NULL",
+		Where("org_id = ? AND id <> ? AND role = ? AND status = ?",
 			member.OrgID, member.ID, model.RoleOwner, model.MemberActive).
 		Count(&ownerCount).Error
 	if err != nil || ownerCount > 0 {

@@ -42,6 +42,7 @@ func canDrive(row model.Member) bool {
 // ListMembersInput holds the filters of GET /members.
 type ListMembersInput struct {
 	database.PageRequest
+	Query    string             `query:"q" maxLength:"100" doc:"Part of the name, e-mail address or phone"`
 	Status   model.MemberStatus `query:"status"`
 	Role     model.Role         `query:"role"`
 	CanDrive bool               `query:"can_drive" doc:"True lists only Drivers, and the Owners and Admins who drive"`

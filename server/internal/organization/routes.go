@@ -48,6 +48,13 @@ func registerProfileRoutes(router *httpapi.Router, service Service) {
 	}, func(ctx context.Context, actor model.Actor, input *httpapi.BodyInput[UpdateProfileRequest]) (*httpapi.Response[Member], error) {
 		return httpapi.Respond(service.UpdateProfile(ctx, actor, input.Body))
 	})
+
+	httpapi.Register(router, httpapi.Operation{
+		ID: "previewAccountDeletion", Method: http.MethodGet, Path: "/me/deletion", Access: httpapi.AnyUser,
+		Summary: "Say what DELETE /me would do to each of the caller's organizations",
+	}, func(ctx context.Context, actor model.Actor, _ *httpapi.NoInput) (*httpapi.Response[DeletionPreview], error) {
+		return httpapi.Respond(service.PreviewDeletion(ctx, actor))
+	})
 }
 
 func registerMemberRoutes(router *httpapi.Router, service Service) {
