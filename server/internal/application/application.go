@@ -43,8 +43,7 @@ func Run(ctx context.Context, listener net.Listener, settings config.Config, now
 	redisClient := redis.NewClient(redisOptions)
 	defer func() { err = errors.Join(err, redisClient.Close(), database.Close(db)) }()
 
-	// Deployments with different databases can share one Redis.
-	namespace := "tourmile:" + db.WithContext(ctx).Migrator().CurrentDatabase()
+	namespace := GetRedisNamespace(settings)
 	sessions := session.NewManager(db, now, settings.JWTSecret)
 	hub := realtime.NewHub(sessions.AuthenticateMember, redisClient, namespace, log)
 	queue := jobs.NewQueue(redisClient, namespace, log)
@@ -73,6 +72,12 @@ func Run(ctx context.Context, listener net.Listener, settings config.Config, now
 		return nil
 	})
 	return group.Wait()
+}
+
+// GetRedisNamespace returns the name of the job queue and the event channel.
+// It includes the database's name, so deployments with different databases can share one Redis.
+func GetRedisNamespace(settings config.Config) string {
+	return "tourmile:" + settings.Database.GetName()
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, options httpserver.Options) error {

@@ -8,6 +8,8 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+"path"
+"strings"
 	"slices"
 	"strconv"
 
@@ -27,6 +29,12 @@ const (
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+}
+
+// GetName returns the name of the database in URL.
+func (d Database) GetName() string {
+	address, _, _ := strings.Cut(d.URL, "?")
+	return path.Base(address)
 }
 
 // SMTP is the outgoing mail server.

@@ -1,10 +1,13 @@
 package testutil
 
 import (
+"net/http"
+
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
-	"tourmile/server/internal/model"
+	"tourmile/server/internal/auth"
+"tourmile/server/internal/model"
 )
 
 // NewAnonymousClient returns a client without a token.
@@ -73,4 +76,12 @@ func (s *Server) signIn(user model.User, member model.Member, organization model
 	token, err := s.Sessions.IssueToken(s.DB, sessionID, member.ID)
 	require.NoError(s.T, err)
 	return &Client{Server: s, Token: token, User: user, Member: member, Organization: organization}
+}
+
+// SignIn goes through the sign-in routes and the inbox, and returns the session.
+func (s *Server) SignIn(email string) auth.Session {
+	s.T.Helper()
+	client := s.NewAnonymousClient()
+	client.Post("/auth/request-code", Object{"email": email}).RequireStatus(http.StatusNoContent)
+	return Decode[auth.Session](client.Post("/auth/verify", Object{"email": email, "code": s.Inbox.GetLastCode()}), http.StatusOK)
 }

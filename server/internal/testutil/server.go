@@ -31,6 +31,7 @@ type Server struct {
 	Events   *EventRecorder
 	Jobs     *JobRecorder
 	Log      *LogRecorder
+Inbox *Inbox
 	Deps     feature.Dependencies
 	Config   config.Config
 	Sessions *session.Manager
@@ -45,10 +46,12 @@ func NewServer(t testing.TB, configure ...func(*config.Config)) *Server {
 	server := &Server{T: t, Clock: &Clock{}, Events: &EventRecorder{}, Jobs: &JobRecorder{}, Log: &LogRecorder{}}
 	server.Config = config.Config{
 		Database:               config.Database{URL: CreateDatabase(t), MaxConnections: maxConnections},
+RedisURL: getRedisURL(),
 		JWTSecret:              rand.Text() + rand.Text(),
 		MediaDirectory:         t.TempDir(),
 		AuthRateLimitPerMinute: 60,
 	}
+server.Inbox, server.Config.SMTP = startInbox(t)
 	for _, apply := range configure {
 		apply(&server.Config)
 	}
