@@ -8,10 +8,10 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
-"path"
-"strings"
+	"path"
 	"slices"
 	"strconv"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )

@@ -1,13 +1,13 @@
 package testutil
 
 import (
-"net/http"
+	"net/http"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"tourmile/server/internal/auth"
-"tourmile/server/internal/model"
+	"tourmile/server/internal/model"
 )
 
 // NewAnonymousClient returns a client without a token.

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"tourmile/server/internal/auth"
 	"tourmile/server/internal/config"
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/feature"
@@ -31,10 +32,11 @@ type Server struct {
 	Events   *EventRecorder
 	Jobs     *JobRecorder
 	Log      *LogRecorder
-Inbox *Inbox
+	Inbox    *Inbox
 	Deps     feature.Dependencies
 	Config   config.Config
 	Sessions *session.Manager
+	Auth     auth.Service
 	Document *huma.OpenAPI
 
 	send func(*http.Request) (*http.Response, error)
@@ -46,12 +48,12 @@ func NewServer(t testing.TB, configure ...func(*config.Config)) *Server {
 	server := &Server{T: t, Clock: &Clock{}, Events: &EventRecorder{}, Jobs: &JobRecorder{}, Log: &LogRecorder{}}
 	server.Config = config.Config{
 		Database:               config.Database{URL: CreateDatabase(t), MaxConnections: maxConnections},
-RedisURL: getRedisURL(),
+		RedisURL:               getRedisURL(),
 		JWTSecret:              rand.Text() + rand.Text(),
 		MediaDirectory:         t.TempDir(),
 		AuthRateLimitPerMinute: 60,
 	}
-server.Inbox, server.Config.SMTP = startInbox(t)
+	server.Inbox, server.Config.SMTP = startInbox(t)
 	for _, apply := range configure {
 		apply(&server.Config)
 	}
@@ -65,9 +67,9 @@ server.Inbox, server.Config.SMTP = startInbox(t)
 	server.DB = db
 	server.Deps = feature.Dependencies{DB: db, Now: server.Clock.Now, Events: server.Events, Jobs: server.Jobs}
 	server.Sessions = session.NewManager(db, server.Clock.Now, server.Config.JWTSecret)
-	app, document := httpserver.New(httpserver.Options{
-		Config: server.Config, Dependencies: server.Deps, Sessions: server.Sessions, Log: log,
-	})
+	options := httpserver.Options{Config: server.Config, Dependencies: server.Deps, Sessions: server.Sessions, Log: log}
+	server.Auth = options.NewAuthService()
+	app, document := httpserver.New(options)
 	server.Document = document
 	server.send = func(request *http.Request) (*http.Response, error) { return app.Test(request, fiber.TestConfig{}) }
 	return server
