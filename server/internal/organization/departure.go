@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"tourmile/server/internal/activity"
+	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
 	"tourmile/server/internal/tracking"
 )
@@ -110,7 +111,7 @@ func (s Service) anonymizeMember(tx *gorm.DB, member model.Member) error {
 		ID: member.ID, OrgID: member.OrgID, Name: anonymousName,
 		Role: model.RoleDriver, Status: model.MemberDeactivated, CreatedAt: member.CreatedAt,
 	}
-	if err := tx.Select("*").Updates(&anonymous).Error; err != nil {
+	if err := database.UpdateRow(tx, &anonymous); err != nil {
 		return err
 	}
 	actor := model.Actor{OrgID: member.OrgID, MemberID: member.ID}

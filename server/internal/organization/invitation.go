@@ -2,7 +2,6 @@ package organization
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,7 +11,6 @@ import (
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/mail"
 	"tourmile/server/internal/model"
-	"tourmile/server/internal/trip"
 )
 
 // CreateMember invites a member by e-mail, or adds a Driver by name. A known client_id returns the earlier member.
@@ -21,28 +19,16 @@ func (s Service) CreateMember(ctx context.Context, actor model.Actor, request Cr
 	if err != nil {
 		return Member{}, false, err
 	}
-	isCreated := false
-	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := trip.LockSchedule(tx, actor.OrgID); err != nil {
-			return err
-		}
-		var original model.Member
-		err := tx.Take(&original, "org_id = ? AND client_id = ?", actor.OrgID, request.ClientID).Error
-		if !errors.Is(err, gorm.ErrRecordNotFound) {
-			row = original
-			return err
-		}
-
-		isCreated = true
+	row, isCreated, err := database.CreateOnce(ctx, s.DB, actor.OrgID, request.ClientID, func(tx *gorm.DB) (model.Member, error) {
 		if err := tx.Create(&row).Error; err != nil {
-			return convertDuplicateEmail(err)
+			return row, convertDuplicateEmail(err)
 		}
 		if row.Email != nil {
 			if err := mail.QueueInvitation(tx, s.Dependencies, actor, row); err != nil {
-				return err
+				return row, err
 			}
 		}
-		return recordMemberChange(tx, actor, row, activity.ActionCreate, nil, NewMember(row))
+		return row, recordMemberChange(tx, actor, row, activity.ActionCreate, nil, NewMember(row))
 	})
 	return NewMember(row), isCreated, err
 }

@@ -49,7 +49,7 @@ func lockMember(tx *gorm.DB, orgID, id uuid.UUID) (model.Member, error) {
 }
 
 func updateMemberRow(tx *gorm.DB, actor model.Actor, before, after model.Member) error {
-	if err := tx.Select("*").Updates(&after).Error; err != nil {
+	if err := database.UpdateRow(tx, &after); err != nil {
 		return convertDuplicateEmail(err)
 	}
 	action := activity.ActionUpdate

@@ -62,7 +62,7 @@ func (s Service) UpdateSettings(ctx context.Context, actor model.Actor, request 
 			return Organization{}, errCurrencyLocked.New("currency is fixed once a quotation or trip exists").WithField("currency")
 		}
 
-		if err := tx.Select("*").Updates(&row).Error; err != nil {
+		if err := database.UpdateRow(tx, &row); err != nil {
 			return Organization{}, err
 		}
 		before := organization.Settings

@@ -11,6 +11,24 @@ const codes: ErrorMessages = {
   unavailable: 'The server is unavailable right now. Try again in a moment.',
   validation_failed: 'Some details were not accepted. Check them and try again.',
 
+  code_expired: 'This code no longer works. Ask for a new one.',
+  code_limit_reached: ({ retry_after_seconds }) =>
+    retry_after_seconds > 3600
+      ? 'You have asked for too many codes today. Try again tomorrow.'
+      : `You have asked for too many codes. Try again in ${Math.ceil(retry_after_seconds / 60)} min.`,
+  code_wrong: 'That code is not right. Check it, or ask for a new one.',
+  currency_locked: 'The currency cannot be changed once you have a quotation or trip.',
+  duplicate_member_email: 'A member with this e-mail address already exists.',
+  email_undeliverable: 'Mail cannot be delivered to this address. Check it for typing mistakes.',
+  gstin_state_mismatch: 'This is not the state that the GSTIN belongs to.',
+  invalid_organization_gstin: 'This GSTIN is not valid. Check it for typing mistakes.',
+  last_owner: ({ organization_name }) => `${organization_name} needs an Owner. Make someone else an Owner first.`,
+  member_already_joined: 'This member has already signed in, so their e-mail address cannot be changed.',
+  member_deactivated: 'Your access to this organization has been turned off. Ask its Owner.',
+  member_not_joined: 'This member has to sign in first.',
+  no_organization: 'Choose or create an organization first.',
+  no_pending_invitation: 'This invitation is no longer pending.',
+
   assignment_conflict: (conflict, format) =>
     `${conflict.name} is already booked for ${conflict.trip_number}, ${format.dateTime(conflict.start_at)} to ${format.dateTime(conflict.end_at)}.`,
   client_id_in_use: 'This could not be saved. Discard it and enter it again.',
