@@ -1,5 +1,91 @@
 components:
   schemas:
+    Activity:
+      additionalProperties: false
+      properties:
+        action:
+          enum:
+            - create
+            - update
+            - status
+            - void
+            - delete
+            - reject
+          type: string
+        actor_id:
+          description: Null for a scheduled job
+          format: uuid
+          type:
+            - string
+            - "null"
+        actor_name:
+          type:
+            - string
+            - "null"
+        at:
+          format: date-time
+          type: string
+        diff:
+          additionalProperties:
+            $ref: "#/components/schemas/FieldChange"
+          description: A reference such as driver_id is followed by driver, which holds the names
+          type: object
+        entity:
+          enum:
+            - organization
+            - member
+            - customer
+            - vehicle
+            - rate
+            - quotation
+            - trip
+            - entry
+            - cash_transfer
+            - invoice
+          type: string
+        entity_id:
+          format: uuid
+          type: string
+        entity_label:
+          description: The record's name or number at the time
+          type: string
+        id:
+          format: int64
+          type: integer
+        trip_id:
+          format: uuid
+          type:
+            - string
+            - "null"
+        trip_number:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - actor_id
+        - actor_name
+        - entity
+        - entity_id
+        - entity_label
+        - trip_id
+        - trip_number
+        - action
+        - diff
+        - at
+      type: object
+    AddPingsRequest:
+      additionalProperties: false
+      properties:
+        pings:
+          items:
+            $ref: "#/components/schemas/Ping"
+          maxItems: 500
+          minItems: 1
+          type: array
+      required:
+        - pings
+      type: object
     AgeDue:
       additionalProperties: false
       properties:
@@ -310,6 +396,15 @@ components:
         - category
         - amount
       type: object
+    CodeRequest:
+      additionalProperties: false
+      properties:
+        email:
+          maxLength: 254
+          type: string
+      required:
+        - email
+      type: object
     Contact:
       additionalProperties: false
       properties:
@@ -492,6 +587,68 @@ components:
       required:
         - type
         - client_id
+      type: object
+    CreateMemberRequest:
+      additionalProperties: false
+      properties:
+        can_drive:
+          type: boolean
+        client_id:
+          format: uuid
+          type: string
+        email:
+          maxLength: 254
+          type: string
+        licence_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        licence_no:
+          maxLength: 40
+          type: string
+        name:
+          maxLength: 120
+          type: string
+        phone:
+          maxLength: 30
+          type: string
+        role:
+          enum:
+            - owner
+            - admin
+            - driver
+          type: string
+      required:
+        - role
+      type: object
+    CreateOrganizationRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        currency:
+          description: ISO 4217 code
+          maxLength: 3
+          minLength: 3
+          type: string
+        name:
+          maxLength: 120
+          minLength: 1
+          type: string
+        owner_name:
+          maxLength: 120
+          type: string
+        timezone:
+          description: IANA time zone
+          maxLength: 64
+          minLength: 1
+          type: string
+      required:
+        - name
+        - currency
+        - timezone
       type: object
     CreateQuotationRequest:
       additionalProperties: false
@@ -818,6 +975,40 @@ components:
         - quotations
         - attention
         - first_steps
+      type: object
+    DeletionPreview:
+      additionalProperties: false
+      properties:
+        organizations:
+          items:
+            $ref: "#/components/schemas/Departure"
+          type: array
+      required:
+        - organizations
+      type: object
+    Departure:
+      additionalProperties: false
+      properties:
+        member_id:
+          format: uuid
+          type: string
+        org_id:
+          format: uuid
+          type: string
+        org_name:
+          type: string
+        outcome:
+          description: "delete: nobody else is active. blocked: another member must become Owner first"
+          enum:
+            - leave
+            - delete
+            - blocked
+          type: string
+      required:
+        - org_id
+        - org_name
+        - outcome
+        - member_id
       type: object
     DriverOption:
       additionalProperties: false
@@ -1157,16 +1348,28 @@ components:
       enum:
         - assignment_conflict
         - client_id_in_use
+        - code_expired
+        - code_limit_reached
+        - code_wrong
+        - currency_locked
         - customer_archived
         - driver_unavailable
+        - duplicate_member_email
         - duplicate_reg_no
+        - email_undeliverable
         - entry_not_voidable
         - forbidden
+        - gstin_state_mismatch
         - internal
+        - invalid_organization_gstin
         - invalid_quotation_status
+        - last_owner
         - malformed_request
+        - member_already_joined
         - member_deactivated
+        - member_not_joined
         - no_organization
+        - no_pending_invitation
         - not_found
         - odometer_below_start
         - odometer_below_vehicle
@@ -1218,6 +1421,15 @@ components:
         - holder_id
         - holder_name
         - expiry_date
+      type: object
+    FieldChange:
+      additionalProperties: false
+      properties:
+        after: {}
+        before: {}
+      required:
+        - before
+        - after
       type: object
     FieldError:
       additionalProperties: false
@@ -1280,6 +1492,100 @@ components:
         - qty
         - rate
       type: object
+    Member:
+      additionalProperties: false
+      properties:
+        can_drive:
+          description: Always true for a Driver
+          type: boolean
+        created_at:
+          format: date-time
+          type: string
+        email:
+          description: Null for a driver who was added by name
+          type:
+            - string
+            - "null"
+        id:
+          format: uuid
+          type: string
+        licence_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        licence_no:
+          type:
+            - string
+            - "null"
+        location_sharing:
+          type: boolean
+        name:
+          description: Empty until it is set
+          type: string
+        org_id:
+          format: uuid
+          type: string
+        phone:
+          type: string
+        role:
+          enum:
+            - owner
+            - admin
+            - driver
+          type: string
+        status:
+          enum:
+            - invited
+            - active
+            - deactivated
+          type: string
+        user_id:
+          description: Null until the member has signed in
+          format: uuid
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - org_id
+        - user_id
+        - email
+        - name
+        - phone
+        - role
+        - status
+        - can_drive
+        - location_sharing
+        - licence_no
+        - licence_expiry
+        - created_at
+      type: object
+    Membership:
+      additionalProperties: false
+      properties:
+        member_id:
+          format: uuid
+          type: string
+        org_id:
+          format: uuid
+          type: string
+        org_name:
+          type: string
+        role:
+          enum:
+            - owner
+            - admin
+            - driver
+          type: string
+      required:
+        - org_id
+        - org_name
+        - member_id
+        - role
+      type: object
     OdometerCorrectionRequest:
       additionalProperties: false
       properties:
@@ -1305,6 +1611,75 @@ components:
         - reading
         - odometer
         - reason
+      type: object
+    Organization:
+      additionalProperties: false
+      properties:
+        address:
+          type: string
+        created_at:
+          format: date-time
+          type: string
+        currency:
+          type: string
+        currency_locked:
+          description: True once the organization has a quotation or trip
+          type: boolean
+        default_tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        gstin:
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        sac_code:
+          type: string
+        state_code:
+          description: Two-digit GST state code
+          type: string
+        terms:
+          type: string
+        timezone:
+          type: string
+        upi_address:
+          type: string
+      required:
+        - id
+        - currency_locked
+        - created_at
+        - name
+        - currency
+        - timezone
+        - address
+        - phone
+        - gstin
+        - state_code
+        - sac_code
+        - upi_address
+        - default_tax_pct
+        - terms
+      type: object
+    PageActivity:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Activity"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
       type: object
     PageCashMovement:
       additionalProperties: false
@@ -1360,6 +1735,22 @@ components:
         items:
           items:
             $ref: "#/components/schemas/Entry"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageMember:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Member"
           type: array
         next_cursor:
           description: Null on the last page
@@ -1449,6 +1840,82 @@ components:
       required:
         - items
         - next_cursor
+      type: object
+    Photo:
+      additionalProperties: false
+      properties:
+        photo_key:
+          type: string
+      required:
+        - photo_key
+      type: object
+    PhotoForm:
+      additionalProperties: false
+      properties:
+        client_id:
+          description: The client_id of the entry
+          format: uuid
+          type: string
+        file:
+          contentMediaType: application/octet-stream
+          description: A JPEG image
+          format: binary
+          maxLength: 1048576
+          type: string
+        trip_id:
+          format: uuid
+          type: string
+      required:
+        - file
+        - trip_id
+        - client_id
+      type: object
+    Ping:
+      additionalProperties: false
+      properties:
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        lng:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        recorded_at:
+          format: date-time
+          type: string
+        speed_kmh:
+          description: Null or negative when unknown
+          format: double
+          type:
+            - number
+            - "null"
+      required:
+        - lat
+        - lng
+        - recorded_at
+      type: object
+    PingReceipt:
+      additionalProperties: false
+      properties:
+        stored_count:
+          format: int64
+          type: integer
+        trip_status:
+          description: The app stops tracking unless this is in_progress
+          enum:
+            - unassigned
+            - scheduled
+            - in_progress
+            - completed
+            - closed
+            - cancelled
+          type: string
+      required:
+        - stored_count
+        - trip_status
       type: object
     Problem:
       additionalProperties: false
@@ -1603,6 +2070,14 @@ components:
       required:
         - status
       type: object
+    RefreshRequest:
+      additionalProperties: false
+      properties:
+        org_id:
+          description: The organization to switch to
+          format: uuid
+          type: string
+      type: object
     SavedRate:
       additionalProperties: false
       properties:
@@ -1625,6 +2100,38 @@ components:
         - description
         - rate
         - vehicle_type
+      type: object
+    Session:
+      additionalProperties: false
+      properties:
+        member:
+          $ref: "#/components/schemas/Member"
+        memberships:
+          description: The organizations in which the user is active
+          items:
+            $ref: "#/components/schemas/Membership"
+          type: array
+        organization:
+          $ref: "#/components/schemas/Organization"
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+      required:
+        - token
+        - user
+        - memberships
+      type: object
+    Trail:
+      additionalProperties: false
+      properties:
+        pings:
+          description: At most 500, evenly sampled, with the first and the last
+          items:
+            $ref: "#/components/schemas/Ping"
+          type: array
+      required:
+        - pings
       type: object
     Trip:
       additionalProperties: false
@@ -2105,6 +2612,105 @@ components:
             - string
             - "null"
       type: object
+    UpdateMemberRequest:
+      additionalProperties: false
+      properties:
+        can_drive:
+          type: boolean
+        email:
+          description: Only until the member has signed in; sends an invitation
+          maxLength: 254
+          type: string
+        licence_expiry:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type:
+            - string
+            - "null"
+        licence_no:
+          maxLength: 40
+          type:
+            - string
+            - "null"
+        name:
+          maxLength: 120
+          type: string
+        phone:
+          maxLength: 30
+          type: string
+        role:
+          enum:
+            - owner
+            - admin
+            - driver
+          type: string
+        status:
+          enum:
+            - active
+            - deactivated
+          type: string
+      type: object
+    UpdateOrganizationRequest:
+      additionalProperties: false
+      properties:
+        address:
+          maxLength: 500
+          type: string
+        currency:
+          maxLength: 3
+          minLength: 3
+          type: string
+        default_tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        gstin:
+          maxLength: 30
+          type: string
+        name:
+          maxLength: 120
+          minLength: 1
+          type: string
+        phone:
+          maxLength: 30
+          type: string
+        sac_code:
+          maxLength: 8
+          pattern: ^([0-9]{4,8})?$
+          patternDescription: 4 to 8 digits
+          type: string
+        state_code:
+          description: Taken from gstin when that is set
+          maxLength: 2
+          type: string
+        terms:
+          maxLength: 2000
+          type: string
+        timezone:
+          maxLength: 64
+          minLength: 1
+          type: string
+        upi_address:
+          maxLength: 100
+          pattern: ^([A-Za-z0-9._-]+@[A-Za-z][A-Za-z0-9.-]*)?$
+          patternDescription: a UPI address, such as name@bank
+          type: string
+      type: object
+    UpdateProfileRequest:
+      additionalProperties: false
+      properties:
+        location_sharing:
+          description: Whether sharing is on and permitted on the member's phone
+          type: boolean
+        name:
+          maxLength: 120
+          minLength: 1
+          type: string
+        phone:
+          maxLength: 30
+          type: string
+      type: object
     UpdateQuotationRequest:
       additionalProperties: false
       properties:
@@ -2290,6 +2896,18 @@ components:
           minLength: 1
           type: string
       type: object
+    User:
+      additionalProperties: false
+      properties:
+        email:
+          type: string
+        id:
+          format: uuid
+          type: string
+      required:
+        - id
+        - email
+      type: object
     Vehicle:
       additionalProperties: false
       properties:
@@ -2395,6 +3013,20 @@ components:
         - odometer_km
         - warnings
       type: object
+    VerifyRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 20
+          minLength: 1
+          type: string
+        email:
+          maxLength: 254
+          type: string
+      required:
+        - email
+        - code
+      type: object
     VoidCashTransferRequest:
       additionalProperties: false
       properties:
@@ -2425,6 +3057,158 @@ info:
   version: 1.0.0
 openapi: 3.1.0
 paths:
+  /activity:
+    get:
+      operationId: listActivity
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - explode: false
+          in: query
+          name: trip_id
+          schema:
+            format: uuid
+            type: string
+        - description: The member who acted
+          explode: false
+          in: query
+          name: member_id
+          schema:
+            description: The member who acted
+            format: uuid
+            type: string
+        - description: reject lists the driver entries that the server refused
+          explode: false
+          in: query
+          name: action
+          schema:
+            description: reject lists the driver entries that the server refused
+            enum:
+              - create
+              - update
+              - status
+              - void
+              - delete
+              - reject
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageActivity"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the audit log, newest first
+      x-access: office
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Renew the token, accept invitations or switch organization
+      x-access: user
+  /auth/request-code:
+    post:
+      operationId: requestCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Mail a sign-in code
+      x-access: public
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Revoke the session
+      x-access: user
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerifyRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      summary: Exchange a sign-in code for a session
+      x-access: public
   /booking-defaults:
     get:
       operationId: getBookingDefaults
@@ -2980,6 +3764,427 @@ paths:
           description: Error
       summary: Check that the process is running
       x-access: public
+  /me:
+    delete:
+      operationId: deleteAccount
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete the account, and any organization in which nobody else is active
+      x-access: user
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the caller's member
+      x-access: member
+    patch:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateProfileRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change the caller's name, phone or location sharing
+      x-access: member
+  /me/deletion:
+    get:
+      operationId: previewAccountDeletion
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionPreview"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Say what DELETE /me would do to each of the caller's organizations
+      x-access: user
+  /media:
+    post:
+      operationId: uploadPhoto
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/PhotoForm"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Photo"
+          description: The entry already has its photo
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Photo"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Attach a photo to an entry
+      x-access: member
+  /media/{key}:
+    get:
+      operationId: getPhoto
+      parameters:
+        - in: path
+          name: key
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          content:
+            image/jpeg:
+              schema:
+                type: string
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a photo
+      x-access: member
+  /members:
+    get:
+      operationId: listMembers
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Part of the name, e-mail address or phone
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Part of the name, e-mail address or phone
+            maxLength: 100
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            enum:
+              - invited
+              - active
+              - deactivated
+            type: string
+        - explode: false
+          in: query
+          name: role
+          schema:
+            enum:
+              - owner
+              - admin
+              - driver
+            type: string
+        - description: True lists only Drivers, and the Owners and Admins who drive
+          explode: false
+          in: query
+          name: can_drive
+          schema:
+            description: True lists only Drivers, and the Owners and Admins who drive
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageMember"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List members by name
+      x-access: office
+    post:
+      operationId: createMember
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateMemberRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Invite a member by e-mail, or add a driver by name
+      x-access: owner
+  /members/{id}:
+    get:
+      operationId: getMember
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a member
+      x-access: office
+    patch:
+      operationId: updateMember
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateMemberRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change a member; an Admin may change only a driver's licence
+      x-access: office
+  /members/{id}/invitation:
+    delete:
+      operationId: revokeInvitation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Revoke the invitation
+      x-access: owner
+    post:
+      operationId: resendInvitation
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Send the invitation again
+      x-access: owner
+  /organization:
+    get:
+      operationId: getOrganization
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the organization's settings
+      x-access: member
+    patch:
+      operationId: updateOrganization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateOrganizationRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change the organization's settings
+      x-access: owner
+  /organizations:
+    post:
+      operationId: createOrganization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateOrganizationRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create an organization and become its Owner
+      x-access: user
   /quotations:
     get:
       operationId: listQuotations
@@ -3778,6 +4983,65 @@ paths:
         - bearer: []
       summary: Correct a trip's start or end reading
       x-access: office
+  /trips/{id}/pings:
+    get:
+      operationId: getTrail
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trail"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the trip's downsampled trail
+      x-access: member
+    post:
+      operationId: addPings
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AddPingsRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PingReceipt"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Store a batch of positions from the trip's driver
+      x-access: member
   /trips/{id}/status:
     post:
       operationId: changeTripStatus
