@@ -43,7 +43,7 @@ export function createPersistedCache({ queryClient, owner, isEssential }: Persis
 
   async function restore(): Promise<void> {
     const cache = parseStoredJson(await AsyncStorage.getItem(STORAGE_KEY).catch(() => null), storedCacheSchema);
-    if (cache?.owner === owner) hydrate(queryClient, { queries: cache.queries });
+    if (cache?.owner === owner) hydrate(queryClient, { queries: cache.queries as unknown as StoredQuery[] });
   }
 
   async function save(): Promise<void> {

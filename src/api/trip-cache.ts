@@ -65,9 +65,10 @@ async function updateQuery<Data>(
   if (wasFetching) void queryClient.refetchQueries(filter);
 }
 
-/** True for the queries that let a driver work without signal: their trips, with each one's detail and entries. */
-export function isNeededOffline(queryClient: QueryClient, queryKey: QueryKey): boolean {
+/** True for the queries that let a driver work without signal: their cash, their trips and each trip's own data. */
+export function isNeededOffline(queryClient: QueryClient, memberId: string, queryKey: QueryKey): boolean {
   const [, params] = queryKey as [string, UntypedParams?];
   const driverTrips = queryClient.getQueryData<Trip[]>(DRIVER_TRIPS_KEY) ?? [];
-  return partialMatchKey(queryKey, DRIVER_TRIPS_KEY) || driverTrips.some((trip) => trip.id === params?.path?.id);
+  const ownIds: unknown[] = [memberId, ...driverTrips.map((trip) => trip.id)];
+  return partialMatchKey(queryKey, DRIVER_TRIPS_KEY) || ownIds.includes(params?.path?.id);
 }

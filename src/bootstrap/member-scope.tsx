@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ApiContext } from '@/api/context';
 import type { Member } from '@/api/types';
+import { usePagedList } from '@/api/use-paged-list';
 import { findActiveTrip, useDriverTrips } from '@/outbox/use-driver-trips';
 import { OutboxContext } from '@/outbox/use-outbox';
 import { LivePositionsContext } from '@/realtime/live-positions';
@@ -28,7 +29,7 @@ export function MemberScope({ app, member, children }: MemberScopeProps): ReactE
         <OutboxContext value={services.outbox}>
           <TrackerContext value={services.tracker}>
             <LivePositionsContext value={services.livePositions}>
-              <DriverTripsObserver />
+              <DriverDataObserver member={member} />
               {children}
             </LivePositionsContext>
           </TrackerContext>
@@ -62,10 +63,11 @@ function useMemberServices(app: AppServices, member: Member): MemberServices | n
   return services;
 }
 
-/** Keeps the driver's trips cached on every screen, and tells the tracker which one is in progress. */
-function DriverTripsObserver(): null {
+/** Keeps a driver's trips and cash cached on every screen, and tells the tracker which trip is in progress. */
+function DriverDataObserver({ member }: { member: Member }): null {
   const tracker = useTracker();
   const trips = useDriverTrips().data;
+  usePagedList('/cash/members/{id}/ledger', { path: { id: member.id } }, { enabled: member.can_drive });
 
   useEffect(() => {
     if (trips) tracker.setActiveTrip(findActiveTrip(trips) ?? null);

@@ -53,7 +53,7 @@ export async function loadMemberServices(app: AppServices, member: Member): Prom
   const cache = createPersistedCache({
     queryClient,
     owner: getScopeKey(member),
-    isEssential: (queryKey) => isNeededOffline(queryClient, queryKey),
+    isEssential: (queryKey) => isNeededOffline(queryClient, member.id, queryKey),
   });
   await cache.restore();
 

@@ -58,7 +58,13 @@ export const outboxItemSchema = z
   .transform((item) => item as OutboxItem);
 
 /** After these rejections no retry can succeed, and the server records what it refused for the office. */
-const TRIP_LOST_CODES: ErrorCode[] = ['trip_cancelled', 'trip_closed', 'forbidden', 'not_found'];
+const TRIP_LOST_CODES: ErrorCode[] = [
+  'trip_cancelled',
+  'trip_closed',
+  'trip_ended',
+  'trip_reassigned',
+  'trip_unassigned',
+];
 
 export function getProblem({ last_error }: OutboxItem): Problem | null {
   return typeof last_error === 'object' ? last_error : null;

@@ -28,7 +28,7 @@ export function useDriverTrips(): OverlaidQuery<Trip[]> {
       prefetchTripDetails(queryClient, api, trips);
       return trips;
     },
-    enabled: member.role === 'driver' || member.can_drive,
+    enabled: member.can_drive,
     staleTime: STALE_TIME_MS,
   });
   const trips = useMemo(() => query.data?.map(applyOverlay), [query.data, applyOverlay]);

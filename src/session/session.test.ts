@@ -105,3 +105,18 @@ it('sends no token from a client of the previous member', async () => {
 
   expect(api.getRequests('get', '/trips')[0]?.token).toBeNull();
 });
+
+it('stays signed in when a repeated verification is refused after the first succeeded', async () => {
+  const { api, launchSession } = await createPhone({ signedIn: false });
+  const { actions, store } = await launchSession();
+  await actions.requestCode('ravi@example.com');
+  api.on('post', '/auth/verify', () =>
+    api.getRequests('post', '/auth/verify').length === 1
+      ? api.getSession()
+      : Promise.reject(createApiError(401, 'code_expired')),
+  );
+
+  await Promise.allSettled([actions.verifyCode('123456'), actions.verifyCode('123456')]);
+
+  expect(store.getState().status).toBe('active');
+});

@@ -62,6 +62,8 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
   let token: string | null = null;
   let signOutCount = 0;
   const api = createApiClient({ ...server, getToken: () => token, onUnauthorized });
+  // A wrong code is also a 401, which must not end a session.
+  const publicApi = createApiClient({ ...server, getToken: () => null });
 
   function setProfile(profile: Profile): void {
     const { member, organization } = profile;
@@ -132,14 +134,16 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
 
   const actions: SessionActions = {
     requestCode: async (email) => {
-      await api.post('/auth/request-code', { body: { email } });
+      await publicApi.post('/auth/request-code', { body: { email } });
       await setPendingSignIn({ email, requestedAtMs: Date.now() });
     },
     verifyCode: async (code) => {
       const state = store.getState();
       const email = state.status === 'signed_out' ? state.pendingSignIn?.email : undefined;
       if (!email) throw new Error('verifyCode requires a preceding requestCode');
-      await openSession(() => api.post('/auth/verify', { body: { email, code } }));
+      // A retry must not wait for a slow first attempt, so only the result joins the queue.
+      const response = await publicApi.post('/auth/verify', { body: { email, code } });
+      await openSession(async () => response);
     },
     cancelSignIn: () => setPendingSignIn(null),
     refresh: () => openSession(() => api.post('/auth/refresh', { body: {} })),

@@ -24,6 +24,7 @@ export function installTripStore(api: FakeApi, trips: Trip[] = [], entries: Entr
   }
 
   function getOpenTrip(id: string) {
+    if (trips.some((trip) => trip.id === id && !isVisible(trip))) throw createApiError(403, 'trip_reassigned');
     const trip = getTrip(id);
     if (trip.status === 'closed') throw createApiError(409, 'trip_closed');
     if (trip.status === 'cancelled' && api.member.role === 'driver') throw createApiError(409, 'trip_cancelled');
@@ -103,10 +104,13 @@ function getStatusChanges(trip: Trip, trips: Trip[], body: RequestBody<'post', '
     case 'in_progress': {
       const minimum = trip.vehicle?.odometer_km ?? 0;
       if (odometer < minimum) {
-        throw createApiError(409, 'odometer_below_vehicle', { params: { odometer, vehicle_odometer: minimum } });
+        throw createApiError(409, 'odometer_below_vehicle', { params: { limit_km: minimum } });
       }
       const other = trips.find(({ status, driver_id }) => status === 'in_progress' && driver_id === trip.driver_id);
-      if (other) throw createApiError(409, 'trip_already_in_progress', { params: { trip_number: other.number } });
+      if (other)
+        throw createApiError(409, 'other_trip_in_progress', {
+          params: { resource: 'driver', trip_number: other.number },
+        });
       return { status, start_odo: odometer, started_at: created_at };
     }
     case 'completed':

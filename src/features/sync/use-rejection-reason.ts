@@ -10,7 +10,7 @@ export function useRejectionReason(item: OutboxItem): string {
   const problem = getProblem(item);
   if (!problem) return sync.photoRejected(sync.photoMissing);
 
-  const reason = problem.code === 'forbidden' ? sync.reassigned : getErrorMessage(new ApiError(problem));
+  const reason = getErrorMessage(new ApiError(problem));
   if (item.stage === 'photo') return sync.photoRejected(reason);
   return item.kind === 'void' ? sync.voidRejected(reason) : reason;
 }

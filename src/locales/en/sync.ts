@@ -33,7 +33,6 @@ export const sync = {
   photoRejected: (reason: string) => `The entry was saved, but not its photo. ${reason}`,
   voidRejected: (reason: string) => `The entry was not voided. ${reason}`,
   photoMissing: 'The photo is no longer on this phone.',
-  reassigned: 'This trip is no longer assigned to you.',
   discard: {
     action: 'Discard',
     title: 'Discard this?',
