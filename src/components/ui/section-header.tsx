@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './button';
+import type { IconName } from './icon';
 import { Text } from './text';
 
 interface SectionHeaderProps {
   title: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
