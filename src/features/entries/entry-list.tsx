@@ -1,0 +1,104 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+
+import type { Trip } from '@/api/types';
+import { Text } from '@/components/ui/text';
+import { useRefresh } from '@/hooks/use-refresh';
+import type { TimelineEntry } from '@/outbox/use-timeline';
+
+import { EntryDetailSheet } from './entry-detail-sheet';
+import { EntryRow } from './entry-row';
+import type { EntrySection } from './entry-sections';
+
+export type EntryListItem =
+  | { kind: 'heading'; key: string; section: EntrySection }
+  | { kind: 'entry'; key: string; entry: TimelineEntry; isLast: boolean };
+
+function flattenSections(sections: EntrySection[]): EntryListItem[] {
+  return sections.flatMap((section): EntryListItem[] => [
+    ...(section.title === null ? [] : [{ kind: 'heading', key: section.title, section } as const]),
+    ...section.entries.map(
+      (entry, index) =>
+        ({ kind: 'entry', key: entry.client_id, entry, isLast: index === section.entries.length - 1 }) as const,
+    ),
+  ]);
+}
+
+function SectionHeading({ section }: { section: EntrySection }): ReactElement {
+  return (
+    <View className="gap-1 pb-2 pt-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="label" color="muted">
+          {section.title}
+        </Text>
+        <Text variant="label" color="muted">
+          {section.summary}
+        </Text>
+      </View>
+      {section.entries.length === 0 && <Text color="muted">{section.emptyText}</Text>}
+    </View>
+  );
+}
+
+interface EntryListProps {
+  trip: Trip;
+  sections: EntrySection[];
+  /** `timeline` joins the rows with a rail. `ledger` dates each row. */
+  variant: 'timeline' | 'ledger';
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  onRefresh: () => unknown;
+  ref?: Ref<FlashListRef<EntryListItem>>;
+}
+
+/** A virtualized list of a trip's entries. A row opens the entry's details. */
+export function EntryList({
+  trip,
+  sections,
+  variant,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  ref,
+}: EntryListProps): ReactElement {
+  const refresh = useRefresh(onRefresh);
+  const items = useMemo(() => flattenSections(sections), [sections]);
+  const [openClientId, setOpenClientId] = useState<string | null>(null);
+  const openItem = items.find((item) => item.key === openClientId);
+
+  const renderItem = ({ item }: { item: EntryListItem }): ReactElement =>
+    item.kind === 'heading' ? (
+      <SectionHeading section={item.section} />
+    ) : (
+      <EntryRow
+        entry={item.entry}
+        hasRail={variant === 'timeline' && !item.isLast}
+        showsDate={variant === 'ledger'}
+        onPress={(entry) => setOpenClientId(entry.client_id)}
+      />
+    );
+
+  return (
+    <>
+      <FlashList
+        ref={ref}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={empty}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...refresh}
+      />
+      {openItem?.kind === 'entry' && (
+        <EntryDetailSheet trip={trip} entry={openItem.entry} onClose={() => setOpenClientId(null)} />
+      )}
+    </>
+  );
+}

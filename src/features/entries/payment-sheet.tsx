@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { Trip } from '@/api/types';
+import { joinDetails } from '@/features/trips/join-details';
+import { useTripOverlay } from '@/outbox/use-trip';
+
+import { EntrySheet } from './entry-sheet';
+
+/** Record payment for a trip from a list, whose balance does not yet include unsent payments. */
+export function PaymentSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactElement {
+  return (
+    <EntrySheet
+      trip={useTripOverlay()(trip)}
+      initialType="payment"
+      subtitle={joinDetails(trip.number, trip.customer.name)}
+      onClose={onClose}
+    />
+  );
+}

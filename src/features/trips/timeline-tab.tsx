@@ -1,0 +1,60 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+
+import type { Trip } from '@/api/types';
+import { QueryView } from '@/components/query-view';
+import { EmptyState } from '@/components/ui/empty-state';
+import { EntryList, type EntryListItem } from '@/features/entries/entry-list';
+import { groupEntriesByDay } from '@/features/entries/entry-sections';
+import { useFormat } from '@/hooks/use-format';
+import { useText } from '@/locales/use-text';
+import { useTimeline, type TimelineEntry } from '@/outbox/use-timeline';
+
+import { TimelineNotices } from './timeline-notices';
+
+export interface TripTabProps {
+  trip: Trip;
+  refetchTrip: () => Promise<unknown>;
+}
+
+interface TimelineProps {
+  trip: Trip;
+  entries: TimelineEntry[];
+  onRefresh: () => unknown;
+}
+
+function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
+  const { timeline } = useText().trips;
+  const format = useFormat();
+  const sections = useMemo(() => groupEntriesByDay(entries, format), [entries, format]);
+
+  // During a trip the newest entry is the one that matters, so the list follows it.
+  const listRef = useRef<FlashListRef<EntryListItem>>(null);
+  const followedClientId = trip.status === 'in_progress' ? entries.at(-1)?.client_id : undefined;
+  useEffect(() => {
+    if (followedClientId) listRef.current?.scrollToEnd();
+  }, [followedClientId]);
+
+  return (
+    <EntryList
+      ref={listRef}
+      trip={trip}
+      sections={sections}
+      variant="timeline"
+      header={<TimelineNotices trip={trip} />}
+      empty={<EmptyState icon="timeline" title={timeline.empty} message={timeline.emptyMessage} />}
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+export function TimelineTab({ trip, refetchTrip }: TripTabProps): ReactElement {
+  const query = useTimeline(trip.id);
+  return (
+    <QueryView query={query}>
+      {(entries) => (
+        <Timeline trip={trip} entries={entries} onRefresh={() => Promise.all([refetchTrip(), query.refetch()])} />
+      )}
+    </QueryView>
+  );
+}
