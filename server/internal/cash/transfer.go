@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tourmile/server/internal/activity"
 	"tourmile/server/internal/apierror"
@@ -56,7 +55,7 @@ func (r CreateCashTransferRequest) validate() error {
 		magnitude = model.NewMoney(r.Amount.Abs())
 	}
 	if !magnitude.IsValidAmount() {
-		return apierror.NewFieldProblem("amount", "%s is not above 0 and at most %s", magnitude, model.MaxAmount)
+		return apierror.NewFieldProblem("amount", "%s is not above 0 and at most %s", magnitude.String(), model.MaxAmount.String())
 	}
 	return nil
 }
@@ -67,24 +66,19 @@ func (s Service) CreateTransfer(ctx context.Context, actor model.Actor, request 
 	if err := request.validate(); err != nil {
 		return CashTransfer{}, false, err
 	}
-	row := model.CashTransfer{
-		ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, CashMemberID: request.MemberID, AuthorID: actor.MemberID,
-		Type: request.Type, Amount: request.Amount, Note: request.Note,
-	}
-	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+	row, isCreated, err := database.CreateOnce(ctx, s.DB, actor.OrgID, &request.ClientID, func(tx *gorm.DB) (model.CashTransfer, error) {
+		row := model.CashTransfer{
+			ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, CashMemberID: request.MemberID, AuthorID: actor.MemberID,
+			Type: request.Type, Amount: request.Amount, Note: request.Note,
+		}
 		member, err := database.FindByID[model.Member](tx, actor.OrgID, request.MemberID)
 		if err != nil {
-			return err
+			return row, err
 		}
-		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
-		if insertion.Error != nil {
-			return insertion.Error
+		if err := tx.Create(&row).Error; err != nil {
+			return row, err
 		}
-		if isCreated = insertion.RowsAffected > 0; !isCreated {
-			row = model.CashTransfer{}
-			return tx.Take(&row, "org_id = ? AND client_id = ?", actor.OrgID, request.ClientID).Error
-		}
-		return recordChange(tx, actor, activity.ActionCreate, row, member)
+		return row, recordChange(tx, actor, activity.ActionCreate, row, member)
 	})
 	return newCashTransfer(row), isCreated, err
 }
@@ -101,7 +95,7 @@ func (s Service) VoidTransfer(ctx context.Context, actor model.Actor, id uuid.UU
 			return row, err
 		}
 		row.Voided, row.VoidReason = true, &reason
-		if err := tx.Select("voided", "void_reason").Updates(&row).Error; err != nil {
+		if err := database.UpdateRow(tx, &row); err != nil {
 			return row, err
 		}
 		return row, recordChange(tx, actor, activity.ActionVoid, row, member)

@@ -54,7 +54,7 @@ func findAttention(db *gorm.DB, actor model.Actor, now time.Time) (attention Att
 	if err != nil {
 		return attention, err
 	}
-	if attention.Overdue, err = findTripGroup(trips.Where("status = 'in_progress' AND end_at < ?", now)); err != nil {
+	if attention.Overdue, err = findTripGroup(trips.Where(model.TripOverdueCondition, now)); err != nil {
 		return attention, err
 	}
 	if attention.Unclosed, err = findTripGroup(trips.Where("status = 'completed'")); err != nil {

@@ -2,7 +2,6 @@ package report
 
 import (
 	"context"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -54,7 +53,7 @@ func (s Service) GetDashboard(ctx context.Context, actor model.Actor) (Dashboard
 	dashboard := Dashboard{Date: today}
 
 	err := s.readSnapshot(ctx,
-		func(tx *gorm.DB) error { return selectTodayCounts(tx, actor, now).Scan(&dashboard.Today).Error },
+		func(tx *gorm.DB) error { return selectTodayCounts(tx, actor, today).Scan(&dashboard.Today).Error },
 		func(tx *gorm.DB) error {
 			return selectMoneyEntries(tx, actor, getMonth(today)).Select(totalsColumns).Scan(&dashboard.Month).Error
 		},
@@ -74,8 +73,7 @@ func (s Service) GetDashboard(ctx context.Context, actor model.Actor) (Dashboard
 	return dashboard, err
 }
 
-func selectTodayCounts(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
-	today := model.NewDate(now, actor.Location)
+func selectTodayCounts(db *gorm.DB, actor model.Actor, today model.Date) *gorm.DB {
 	return db.Table("trips").
 		Select(`
 			count(*) FILTER (WHERE status = 'unassigned') AS unassigned,
@@ -85,7 +83,7 @@ func selectTodayCounts(db *gorm.DB, actor model.Actor, now time.Time) *gorm.DB {
 			count(*) FILTER (WHERE status = 'closed') AS closed,
 			count(*) FILTER (WHERE status = 'cancelled') AS cancelled`).
 		Where("org_id = ?", actor.OrgID).
-		Where("status = 'in_progress' OR (end_at >= ? AND start_at < ?)", today.StartIn(actor.Location), today.EndIn(actor.Location))
+		Where(model.TripTodayCondition, today.StartIn(actor.Location), today.EndIn(actor.Location))
 }
 
 func selectQuotationCounts(db *gorm.DB, actor model.Actor, today model.Date) *gorm.DB {

@@ -20,6 +20,11 @@ type Service struct {
 	exportSemaphore chan struct{}
 }
 
+// NewService returns a service with no export running.
+func NewService(deps feature.Dependencies) Service {
+	return Service{Dependencies: deps, exportSemaphore: make(chan struct{}, maxConcurrentExports)}
+}
+
 type tripEarningsInput struct {
 	Period
 	database.PageRequest
@@ -32,7 +37,7 @@ type exportInput struct {
 
 // RegisterRoutes adds this package's operations to router.
 func RegisterRoutes(router *httpapi.Router, deps feature.Dependencies) {
-	service := Service{Dependencies: deps, exportSemaphore: make(chan struct{}, maxConcurrentExports)}
+	service := NewService(deps)
 
 	httpapi.Register(router, httpapi.Operation{
 		ID: "getDashboard", Method: http.MethodGet, Path: "/dashboard", Access: httpapi.Office,
