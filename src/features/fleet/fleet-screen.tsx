@@ -1,7 +1,38 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/screen';
+import { IconButton } from '@/components/ui/icon-button';
+import { Tabs } from '@/components/ui/tabs';
+import { useText } from '@/locales/use-text';
+import { hasAccess } from '@/navigation/access';
+import type { ScreenPropsOf } from '@/navigation/routes';
+import { useMember } from '@/session/use-session';
 
-export function FleetScreen(): ReactElement {
-  return <Screen title="Fleet" />;
+import { DriverList } from './driver-list';
+import { VehicleList } from './vehicle-list';
+
+const TAB_NAMES = ['vehicles', 'drivers'] as const;
+
+export function FleetScreen({ route, navigation }: ScreenPropsOf<'Fleet'>): ReactElement {
+  const { fleet } = useText();
+  const isOwner = hasAccess(useMember(), 'owner');
+  const tab = route.params?.tab === 'drivers' ? 'drivers' : 'vehicles';
+
+  const addVehicle = (): void => navigation.navigate('VehicleForm');
+  const addDriver = isOwner ? (): void => navigation.navigate('MemberForm', { role: 'driver' }) : undefined;
+  const addRecord = tab === 'vehicles' ? addVehicle : addDriver;
+
+  return (
+    <Screen
+      title={fleet.title}
+      actions={addRecord && <IconButton icon="add" variant="accent" label={fleet[tab].add} onPress={addRecord} />}
+    >
+      <Tabs
+        options={TAB_NAMES.map((name) => ({ value: name, label: fleet.tabs[name] }))}
+        value={tab}
+        onChange={(name) => navigation.setParams({ tab: name })}
+      />
+      {tab === 'vehicles' ? <VehicleList onAdd={addVehicle} /> : <DriverList onAdd={addDriver} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { usePagedList } from '@/api/use-paged-list';
+import { QueryList } from '@/components/query-list';
+import { Badge } from '@/components/ui/badge';
+import { RowGroup } from '@/components/ui/card';
+import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
+import { Row } from '@/components/ui/row';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useFormat } from '@/hooks/use-format';
+import { useText } from '@/locales/use-text';
+
+import { DueDocumentBadges } from './due-document-badges';
+
+function VehicleRow({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactElement {
+  const { fleet, common } = useText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        title={vehicle.reg_no}
+        subtitle={[vehicle.type, common.seats(vehicle.seats), format.distance(vehicle.odometer_km)].join(' · ')}
+        icon="directions-car"
+        tone={vehicle.active ? 'primary' : 'muted'}
+        trailing={vehicle.active ? undefined : <Badge tone="muted" label={fleet.vehicles.inactive} />}
+        onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+      >
+        {vehicle.active && <DueDocumentBadges dates={vehicle} />}
+      </Row>
+    </RowGroup>
+  );
+}
+
+export function VehicleList({ onAdd }: { onAdd: () => void }): ReactElement {
+  const labels = useText().fleet.vehicles;
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const list = usePagedList('/vehicles', { query: { q } });
+
+  const emptyState = (
+    <EmptyState
+      icon="directions-car"
+      title={labels.empty}
+      message={labels.emptyMessage}
+      action={{ label: labels.add, icon: 'add', onPress: onAdd }}
+    />
+  );
+  return (
+    <>
+      <View className="px-4 pt-3">
+        <SearchField label={labels.search} value={searchText} onChange={setSearchText} />
+      </View>
+      <QueryList
+        list={list}
+        getKey={(vehicle) => vehicle.id}
+        renderItem={(vehicle) => <VehicleRow vehicle={vehicle} />}
+        empty={q ? <NoMatchState /> : emptyState}
+      />
+    </>
+  );
+}
