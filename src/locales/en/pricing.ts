@@ -1,1 +1,29 @@
-export const pricing = {};
+export const pricing = {
+  items: 'Items',
+  addItem: 'Add item',
+  noItems: 'Add what you charge for, such as the vehicle, tolls and the driver’s allowance.',
+  item: (position: number) => `Item ${position}`,
+  removeItem: (position: number) => `Remove item ${position}`,
+  lineLimit: (maxCount: number) => `A price holds up to ${maxCount} items.`,
+  description: 'Description',
+  qty: 'Quantity',
+  rate: 'Rate',
+  qtyAtRate: (qty: string, rate: string) => `${qty} × ${rate}`,
+  discount: 'Discount',
+  tax: 'Tax',
+  taxAt: (percentage: string) => `Tax ${percentage}%`,
+  subtotal: 'Subtotal',
+  total: 'Total',
+  noTotal: '—',
+  noTotalHint: 'No total yet. Check the amounts, and that the discount is not more than the items.',
+  validation: {
+    descriptionRequired: 'Description required',
+    qtyRequired: 'Quantity required',
+    rateRequired: 'Rate required',
+    itemRequired: 'Add at least one item',
+    outOfRange: {
+      discount: 'The discount cannot be more than the subtotal',
+      items: 'The total is too large. Check the quantities and rates.',
+    },
+  },
+};

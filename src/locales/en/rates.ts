@@ -1,1 +1,20 @@
-export const rates = {};
+export const rates = {
+  title: 'Saved rates',
+  subtitle: 'Add them to a price with one tap',
+  empty: { title: 'No saved rates yet', message: 'Keep the items that you quote often, with their usual rates.' },
+  newRate: 'New rate',
+  editRate: 'Edit rate',
+  descriptionExample: 'SUV with driver, per day',
+  anyVehicle: 'Any vehicle',
+  allRates: 'All rates',
+  save: 'Save rate',
+  saveLine: 'Keep as a rate',
+  saved: 'Rate saved',
+  delete: 'Delete rate',
+  deleted: 'Rate deleted',
+  deleteDialog: {
+    title: 'Delete this rate?',
+    message: 'Quotations and trips that use it keep their prices.',
+    confirmLabel: 'Delete',
+  },
+};

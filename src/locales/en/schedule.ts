@@ -1,1 +1,20 @@
-export const schedule = {};
+export const schedule = {
+  chooseDate: 'Go to date',
+  chooseDateFrom: (month: string) => `Go to date: ${month}`,
+  resources: { vehicles: 'Vehicles', drivers: 'Drivers' },
+  switchResource: { vehicles: 'Vehicles. Switch to drivers', drivers: 'Drivers. Switch to vehicles' },
+  hourPattern: 'h a',
+  tripCount: (count: number): string => (count === 0 ? 'Free' : count === 1 ? '1 trip' : `${count} trips`),
+  multiDayBar: (number: string, place: string, day: number, dayCount: number) =>
+    `${number} · ${place}, day ${day} of ${dayCount}`,
+  barDescription: (label: string, status: string, start: string, end: string) =>
+    `${label}, ${status}, ${start} to ${end}`,
+  unassigned: (number: string) => `${number} · Unassigned`,
+  assign: 'Assign',
+  assignTrip: (number: string) => `Assign ${number}`,
+  empty: {
+    vehicles: { title: 'No vehicles yet', message: 'Each vehicle gets a row here, with its trips of the day.' },
+    drivers: { title: 'No drivers yet', message: 'Each driver gets a row here, with their trips of the day.' },
+  },
+  openFleet: 'Open Fleet',
+};
