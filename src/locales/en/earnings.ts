@@ -1,1 +1,42 @@
-export const earnings = {};
+export const earnings = {
+  title: 'Earnings',
+  net: 'Net',
+  revenue: 'Revenue',
+  expenses: 'Expenses',
+  period: 'Period',
+  units: { day: 'Day', week: 'Week', month: 'Month', year: 'Year', custom: 'Custom' },
+  previousPeriod: 'Previous period',
+  nextPeriod: 'Next period',
+  customPeriod: {
+    title: 'Choose dates',
+    from: 'From',
+    to: 'To',
+    submit: 'Show earnings',
+    reversed: 'Choose a date on or after the start',
+    tooLong: 'Choose five years or less',
+  },
+  chartTitles: { day: 'By day', month: 'By month' },
+  describeBucket: (date: string, revenue: string, expenses: string) =>
+    `${date}: revenue ${revenue}, expenses ${expenses}`,
+  abbreviations: { thousand: 'k', lakh: 'L', million: 'M', crore: 'Cr', billion: 'B' },
+  revenueDetails: 'Revenue in detail',
+  payments: 'Payments received',
+  refunds: 'Refunds',
+  cancellationFees: 'Cancellation fees charged',
+  cancellationFeesHint: 'A fee is part of revenue once the customer has paid it.',
+  byCategory: 'Expenses by category',
+  byVehicle: 'Distance by vehicle',
+  trips: 'Trips',
+  tripCount: (count: number): string => (count === 1 ? '1 trip' : `${count} trips`),
+  route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
+  tripTotals: (revenue: string, expenses: string) => `${revenue} in · ${expenses} out`,
+  empty: { title: 'No money in this period', message: 'Payments and expenses recorded on trips show here.' },
+  export: {
+    title: 'Export as CSV',
+    kinds: {
+      trips: { title: 'Trips', subtitle: 'Each trip that starts in this period, with its km and balance' },
+      entries: { title: 'Payments and expenses', subtitle: 'The entries behind these earnings, with refunds' },
+      invoices: { title: 'Invoices', subtitle: 'Invoices and credit notes, with their tax' },
+    },
+  },
+};

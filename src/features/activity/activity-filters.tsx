@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useApiQuery } from '@/api/use-api-query';
+import { useFullList } from '@/api/use-full-list';
+import { Chip } from '@/components/ui/chips';
+import { OptionSheet } from '@/components/ui/option-sheet';
+import { useText } from '@/locales/use-text';
+import type { MemberParamList } from '@/navigation/routes';
+
+import { TripPickerSheet } from './trip-picker-sheet';
+
+type Filters = NonNullable<MemberParamList['Activity']>;
+
+interface ActivityFiltersProps {
+  filters: Filters;
+  onChange: (changedFilters: Filters) => void;
+}
+
+/** One chip for each filter. Pressing a chip that is set clears it. */
+export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): ReactElement {
+  const { activity, common } = useText();
+  const text = activity.filters;
+  const { tripId, memberId, action } = filters;
+  const [openSheet, setOpenSheet] = useState<'member' | 'trip' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const trip = useApiQuery('/trips/{id}', { path: { id: tripId ?? '' } }, { enabled: Boolean(tripId) });
+  const memberOptions = (useFullList('/members', {}).data ?? [])
+    .filter((member) => member.status !== 'invited')
+    .map((member) => ({
+      value: member.id,
+      label: member.name || (member.email ?? ''),
+      description: common.roles[member.role],
+    }));
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2 px-4 pt-3">
+      <Chip
+        label={memberOptions.find((option) => option.value === memberId)?.label ?? text.member}
+        icon={memberId ? 'close' : 'person'}
+        isSelected={Boolean(memberId)}
+        onPress={() => (memberId ? onChange({ memberId: undefined }) : setOpenSheet('member'))}
+      />
+      <Chip
+        label={trip.data?.number ?? text.trip}
+        icon={tripId ? 'close' : 'route'}
+        isSelected={Boolean(tripId)}
+        onPress={() => (tripId ? onChange({ tripId: undefined }) : setOpenSheet('trip'))}
+      />
+      <Chip
+        label={text.rejected}
+        icon={action ? 'close' : 'sync-problem'}
+        isSelected={Boolean(action)}
+        onPress={() => onChange({ action: action ? undefined : 'reject' })}
+      />
+      {openSheet === 'member' && (
+        <OptionSheet
+          title={text.member}
+          options={memberOptions}
+          value={memberId}
+          onSelect={(id) => onChange({ memberId: id })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'trip' && <TripPickerSheet onSelect={(id) => onChange({ tripId: id })} onClose={closeSheet} />}
+    </View>
+  );
+}
