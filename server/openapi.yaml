@@ -861,6 +861,33 @@ components:
         - seats
         - odometer_km
       type: object
+    CreditNote:
+      additionalProperties: false
+      properties:
+        date:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        number:
+          type: string
+        reason:
+          type: string
+      required:
+        - number
+        - date
+        - reason
+      type: object
+    CreditNoteRequest:
+      additionalProperties: false
+      properties:
+        reason:
+          maxLength: 500
+          minLength: 1
+          type: string
+      required:
+        - reason
+      type: object
     Customer:
       additionalProperties: false
       properties:
@@ -1363,6 +1390,7 @@ components:
         - internal
         - invalid_organization_gstin
         - invalid_quotation_status
+        - invoice_exists
         - last_owner
         - malformed_request
         - member_already_joined
@@ -1385,6 +1413,7 @@ components:
         - trip_ended
         - trip_in_progress
         - trip_invoiced
+        - trip_not_billable
         - trip_not_started
         - trip_reassigned
         - trip_unassigned
@@ -1471,6 +1500,316 @@ components:
           type: string
       required:
         - status
+      type: object
+    Invoice:
+      additionalProperties: false
+      properties:
+        amounts:
+          $ref: "#/components/schemas/InvoiceAmounts"
+        balance_due:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        credit_note:
+          $ref: "#/components/schemas/CreditNote"
+        customer:
+          $ref: "#/components/schemas/InvoiceParty"
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          type: array
+        journey:
+          $ref: "#/components/schemas/InvoiceJourney"
+        number:
+          type: string
+        paid_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        place_of_supply:
+          type: string
+        reverse_charge:
+          type: boolean
+        sac:
+          type: string
+        supplier:
+          $ref: "#/components/schemas/InvoiceParty"
+        tax_scheme:
+          enum:
+            - plain
+            - cgst_sgst
+            - igst
+          type: string
+        terms:
+          type: string
+        total:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        trip_id:
+          format: uuid
+          type: string
+        trip_number:
+          type: string
+        written_off_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - id
+        - number
+        - issue_date
+        - trip_id
+        - trip_number
+        - customer_id
+        - customer_name
+        - total
+        - paid_amount
+        - written_off_amount
+        - balance_due
+        - tax_scheme
+        - place_of_supply
+        - sac
+        - reverse_charge
+        - amounts
+        - supplier
+        - customer
+        - journey
+        - items
+        - terms
+      type: object
+    InvoiceAmounts:
+      additionalProperties: false
+      properties:
+        cgst:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        discount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        igst:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        round_off:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        sgst:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        subtotal:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        tax_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        tax_pct:
+          pattern: ^[0-9]{1,6}(\.[0-9]{1,2})?$
+          patternDescription: a decimal number below 1000000 with at most two places
+          type: string
+        taxable_value:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        total:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - subtotal
+        - discount
+        - taxable_value
+        - tax_pct
+        - cgst
+        - sgst
+        - igst
+        - tax_amount
+        - round_off
+        - total
+      type: object
+    InvoiceContent:
+      additionalProperties: false
+      properties:
+        amounts:
+          $ref: "#/components/schemas/InvoiceAmounts"
+        customer:
+          $ref: "#/components/schemas/InvoiceParty"
+        items:
+          items:
+            $ref: "#/components/schemas/LineItem"
+          type: array
+        journey:
+          $ref: "#/components/schemas/InvoiceJourney"
+        place_of_supply:
+          type: string
+        reverse_charge:
+          type: boolean
+        sac:
+          type: string
+        supplier:
+          $ref: "#/components/schemas/InvoiceParty"
+        tax_scheme:
+          enum:
+            - plain
+            - cgst_sgst
+            - igst
+          type: string
+        terms:
+          type: string
+      required:
+        - tax_scheme
+        - place_of_supply
+        - sac
+        - reverse_charge
+        - amounts
+        - supplier
+        - customer
+        - journey
+        - items
+        - terms
+      type: object
+    InvoiceJourney:
+      additionalProperties: false
+      properties:
+        cancelled:
+          type: boolean
+        distance_km:
+          format: int64
+          type:
+            - integer
+            - "null"
+        drop:
+          type: string
+        end_at:
+          format: date-time
+          type: string
+        pickup:
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        vehicle_reg_no:
+          type: string
+      required:
+        - pickup
+        - drop
+        - start_at
+        - end_at
+        - cancelled
+        - vehicle_reg_no
+        - distance_km
+      type: object
+    InvoiceParty:
+      additionalProperties: false
+      properties:
+        address:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        state_code:
+          type: string
+        tax_id:
+          type: string
+      required:
+        - name
+        - address
+        - phone
+        - tax_id
+        - state_code
+      type: object
+    InvoiceRequest:
+      additionalProperties: false
+      properties:
+        client_id:
+          format: uuid
+          type: string
+        place_of_supply:
+          description: Defaults to the customer's state, then the supplier's
+          maxLength: 2
+          type: string
+        reverse_charge:
+          description: The customer pays the tax to the government, so the trip's tax_pct must be 0
+          type: boolean
+        trip_id:
+          format: uuid
+          type: string
+      required:
+        - trip_id
+      type: object
+    InvoiceSummary:
+      additionalProperties: false
+      properties:
+        balance_due:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        credit_note:
+          $ref: "#/components/schemas/CreditNote"
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          format: date
+          pattern: ^2[0-9]{3}-[0-9]{2}-[0-9]{2}$
+          patternDescription: a date from 2000-01-01 to 2999-12-31
+          type: string
+        number:
+          type: string
+        paid_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        total:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+        trip_id:
+          format: uuid
+          type: string
+        trip_number:
+          type: string
+        written_off_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - id
+        - number
+        - issue_date
+        - trip_id
+        - trip_number
+        - customer_id
+        - customer_name
+        - total
+        - paid_amount
+        - written_off_amount
+        - balance_due
       type: object
     LineItem:
       additionalProperties: false
@@ -1735,6 +2074,22 @@ components:
         items:
           items:
             $ref: "#/components/schemas/Entry"
+          type: array
+        next_cursor:
+          description: Null on the last page
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - next_cursor
+      type: object
+    PageInvoiceSummary:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/InvoiceSummary"
           type: array
         next_cursor:
           description: Null on the last page
@@ -3764,6 +4119,157 @@ paths:
           description: Error
       summary: Check that the process is running
       x-access: public
+  /invoices:
+    get:
+      operationId: listInvoices
+      parameters:
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 200
+            minimum: 1
+            type: integer
+        - description: next_cursor of the previous page
+          explode: false
+          in: query
+          name: cursor
+          schema:
+            description: next_cursor of the previous page
+            maxLength: 2048
+            type: string
+        - description: Searches the invoice number, trip number and customer name
+          explode: false
+          in: query
+          name: q
+          schema:
+            description: Searches the invoice number, trip number and customer name
+            maxLength: 100
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            enum:
+              - unpaid
+              - credited
+            type: string
+        - explode: false
+          in: query
+          name: trip_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PageInvoiceSummary"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: List invoices, newest first
+      x-access: office
+    post:
+      operationId: issueInvoice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvoiceRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+          description: "The client_id is known: the original row"
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+          description: Created
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Issue the invoice of a trip that has ended or was cancelled with a fee
+      x-access: office
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get an invoice
+      x-access: office
+  /invoices/{id}/credit-note:
+    post:
+      operationId: issueCreditNote
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreditNoteRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invoice"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Reverse an invoice in full, so that its trip can be corrected and invoiced again
+      x-access: office
   /me:
     delete:
       operationId: deleteAccount
@@ -4950,6 +5456,39 @@ paths:
         - bearer: []
       summary: Void an entry
       x-access: member
+  /trips/{id}/invoice-preview:
+    get:
+      operationId: previewInvoice
+      parameters:
+        - in: path
+          name: id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: place_of_supply
+          schema:
+            maxLength: 2
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvoiceContent"
+          description: OK
+        default:
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+          description: Error
+      security:
+        - bearer: []
+      summary: Show the invoice that a trip would get, without issuing it
+      x-access: office
   /trips/{id}/odometer-corrections:
     post:
       operationId: correctTripOdometer

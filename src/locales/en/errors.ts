@@ -36,6 +36,7 @@ const codes: ErrorMessages = {
   driver_unavailable: 'This driver is no longer available. Choose another.',
   duplicate_reg_no: 'A vehicle with this registration number is already in your fleet.',
   entry_not_voidable: 'This kind of entry cannot be voided.',
+  invoice_exists: 'This trip already has an invoice.',
   invalid_quotation_status: ({ status }) =>
     ({
       draft: 'This quotation is still a draft. Mark it sent first.',
@@ -64,6 +65,7 @@ const codes: ErrorMessages = {
   trip_ended: 'This trip has already ended.',
   trip_in_progress: 'This trip has already started.',
   trip_invoiced: 'This trip has an invoice. Issue a credit note first.',
+  trip_not_billable: 'Only a completed trip, or a cancelled one with a fee, can be invoiced.',
   trip_not_started: 'This trip has not started yet.',
   trip_reassigned: 'This trip is no longer assigned to you.',
   trip_unassigned: 'This trip needs both a driver and a vehicle.',
