@@ -1,7 +1,57 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { usePagedList } from '@/api/use-paged-list';
+import { QueryList } from '@/components/query-list';
 import { Screen } from '@/components/screen';
+import { ChipGroup } from '@/components/ui/chips';
+import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useText } from '@/locales/use-text';
+import type { ScreenPropsOf } from '@/navigation/routes';
 
-export function InvoicesScreen(): ReactElement {
-  return <Screen title="Invoices" />;
+import { InvoiceCard } from './invoice-card';
+
+const FILTERS = ['all', 'unpaid', 'credited'] as const;
+
+export function InvoicesScreen({ navigation }: ScreenPropsOf<'Invoices'>): ReactElement {
+  const { invoices } = useText();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const q = useDebouncedValue(searchText.trim());
+  const list = usePagedList('/invoices', { query: { q, status: filter === 'all' ? undefined : filter } });
+
+  const emptyState = (
+    <EmptyState
+      icon="receipt-long"
+      title={invoices.empty.title}
+      message={invoices.empty.message}
+      action={{
+        label: invoices.empty.action,
+        onPress: () => navigation.navigate('TripList', { status: 'completed,closed' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen title={invoices.title}>
+      <View className="gap-2 px-4 pt-4">
+        <SearchField label={invoices.search} value={searchText} onChange={setSearchText} />
+        <ChipGroup
+          label={invoices.filterLabel}
+          layout="scroll"
+          options={FILTERS.map((value) => ({ value, label: invoices.filters[value] }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <QueryList
+        list={list}
+        getKey={(invoice) => invoice.id}
+        renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+        empty={q || filter !== 'all' ? <NoMatchState /> : emptyState}
+      />
+    </Screen>
+  );
 }

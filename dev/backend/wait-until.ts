@@ -1,0 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+
+/** Polls `readValue` until it returns a truthy value, and returns that value. */
+export async function waitUntil<T>(
+  description: string,
+  timeoutMs: number,
+  readValue: () => Promise<T | undefined>,
+): Promise<T> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await readValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}.`);
+}
