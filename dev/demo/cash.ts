@@ -4,8 +4,8 @@ import type { DemoOrganization } from './organization';
 
 /** Settles each driver's cash from the history down to a small float, then hands out an advance for the day. */
 export async function seedCashTransfers({ admin: { api } }: DemoOrganization): Promise<void> {
-  const { items } = await api.get('/cash');
-  for (const { member_id, balance } of items) {
+  const { members } = await api.get('/cash');
+  for (const { member_id, balance } of members) {
     const handoverAmount = Math.floor(Number(balance) / 500) * 500;
     if (handoverAmount > 0) {
       await api.post('/cash/transfers', {
