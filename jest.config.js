@@ -19,6 +19,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/empty-module.ts',
+      // Metro also reads the source. In the CommonJS build, worklets capture and enumerate all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },

@@ -1,5 +1,4 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
 import { Linking } from 'react-native';
 
 import { App } from '@/app';
@@ -8,6 +7,9 @@ import { saveSession } from '@/session/session-storage';
 import { mockAppState } from './app-state';
 import { createFakeApi, type FakeApi } from './fake-api';
 import { createFakeDevice, type FakeDevice } from './fake-device';
+
+// Captured before a test can install fake timers.
+const setRealTimeout = setTimeout;
 
 interface RenderOptions {
   api?: FakeApi;
@@ -44,5 +46,5 @@ export function restartApp(path: string, app: RenderedApp): Promise<RenderedApp>
 
 /** Lets the work that needs no timer finish. Launch has three rounds of it: session, member services and queries. */
 export async function flushEffects() {
-  for (let round = 0; round < 4; round += 1) await act(() => setTimeout(0));
+  for (let round = 0; round < 4; round += 1) await act(() => new Promise((resolve) => setRealTimeout(resolve)));
 }

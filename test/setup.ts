@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetNetwork } from './network';
@@ -18,6 +19,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 // The first render of a test file also loads the app's modules.
 configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies components from a timer, outside any act scope of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   await AsyncStorage.clear();

@@ -11,7 +11,7 @@ export interface SocketEvents {
   'trip:entry': Entry;
   'trip:void': Entry;
   'trip:location': LocationEvent;
-  'trip:removed': { trip_id: string };
+  'trip:removed': Schemas['TripRemoval'];
   connect_error: Error;
   disconnect: string;
 }
