@@ -85,10 +85,13 @@ func (s Service) applyOnce(
 		if err != nil {
 			return Trip{}, err
 		}
-		if original == nil {
+		switch {
+		case original == nil:
 			row, err = apply(tx, row)
-		} else {
-			// The client_id of a note must not show the trip to a driver who has since lost it.
+		case original.Odometer == nil && original.Status == nil:
+			// Every action that passes through here stores a reading or a status.
+			err = newClientIDProblem(clientID)
+		default:
 			err = checkAccess(tx, actor, row)
 		}
 		if err != nil {
