@@ -68,7 +68,8 @@ func (s Service) ResendInvitation(ctx context.Context, actor model.Actor, id uui
 	})
 }
 
-// RevokeInvitation deletes an invited member. A driver who was added by name stays, and loses the address.
+// RevokeInvitation deletes an invited member, or deactivates one for whom the office has already recorded cash.
+// A driver who was added by name stays, and loses the address.
 func (s Service) RevokeInvitation(ctx context.Context, actor model.Actor, id uuid.UUID) error {
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
 		row, err := lockInvitedMember(tx, actor, id)
@@ -80,7 +81,15 @@ func (s Service) RevokeInvitation(ctx context.Context, actor model.Actor, id uui
 			withoutEmail.Email = nil
 			return updateMemberRow(tx, actor, row, withoutEmail)
 		}
-		if err := tx.Delete(&row).Error; err != nil {
+		// The nested transaction is a savepoint, so a foreign key violation leaves tx usable.
+		err = tx.Transaction(func(tx *gorm.DB) error { return tx.Delete(&row).Error })
+		if database.GetConstraintName(err) != "" {
+			deactivated := row
+			deactivated.Name, deactivated.Email = row.DisplayName(), nil
+			deactivated.Role, deactivated.Status = model.RoleDriver, model.MemberDeactivated
+			return updateMemberRow(tx, actor, row, deactivated)
+		}
+		if err != nil {
 			return err
 		}
 		return recordMemberChange(tx, actor, row, activity.ActionDelete, NewMember(row), nil)

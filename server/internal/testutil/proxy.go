@@ -12,10 +12,11 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// Proxy forwards TCP connections, so that a test can cut one server off from PostgreSQL or Redis.
+// Proxy forwards TCP connections, so that a test can cut one server off from PostgreSQL, Redis or SMTP.
 type Proxy struct {
 	// URL is the target's URL with the proxy's address in it.
-	URL string
+	URL  string
+	Port int
 
 	mutex       sync.Mutex
 	isDown      bool
@@ -31,7 +32,7 @@ func StartProxy(t testing.TB, targetURL, defaultPort string) *Proxy {
 	listener := listenOnLoopback(t)
 	parsed.Host = listener.Addr().String()
 
-	proxy := &Proxy{URL: parsed.String()}
+	proxy := &Proxy{URL: parsed.String(), Port: listener.Addr().(*net.TCPAddr).Port}
 	t.Cleanup(proxy.Interrupt)
 	go acceptConnections(listener, func(client net.Conn) {
 		if !proxy.track(client) {

@@ -41,16 +41,26 @@ type SocketEvent struct {
 // Connect opens a socket as client and waits for session:ready.
 func (p *Process) Connect(client *Client) *Socket {
 	p.server.T.Helper()
-	socket := p.Dial(nil, Object{"token": client.Token})
+	return ConnectSocket(p.server.T, p.Address, client.Token)
+}
+
+// ConnectSocket opens a socket to address and waits for session:ready.
+func ConnectSocket(t testing.TB, address, token string) *Socket {
+	t.Helper()
+	socket := dialSocket(t, address, nil, Object{"token": token})
 	socket.RequireEvent("session:ready")
 	return socket
 }
 
 // Dial opens a socket with the given upgrade headers and handshake payload.
 func (p *Process) Dial(header http.Header, auth Object) *Socket {
-	t := p.server.T
+	p.server.T.Helper()
+	return dialSocket(p.server.T, p.Address, header, auth)
+}
+
+func dialSocket(t testing.TB, address string, header http.Header, auth Object) *Socket {
 	t.Helper()
-	connection, response, err := new(websocket.Dialer).Dial("ws://"+p.Address+"/socket.io/?EIO=4&transport=websocket", header)
+	connection, response, err := new(websocket.Dialer).Dial("ws://"+address+"/socket.io/?EIO=4&transport=websocket", header)
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = connection.Close() })
