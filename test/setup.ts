@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { resetNetwork } from './network';
@@ -20,10 +19,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 // The first render of a test file also loads the app's modules.
 configure({ asyncUtilTimeout: 10_000 });
 
-// TanStack Query notifies components from a timer, outside any act scope of the test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
-
 beforeEach(async () => {
+  // The app's queries, outbox and timers update it between a test's steps, so tests wait with findBy and waitFor.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await AsyncStorage.clear();
   resetNetwork();
 });

@@ -11,10 +11,11 @@ import { camera, photoFiles, secureStorage, sharing } from './browser-adapters';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { DrawnMapView } from './drawn-map-view';
 import { openPreviewControls, PreviewControls } from './preview-controls';
+import { getSetting } from './settings';
 import { createSimulatedLocation } from './simulated-location';
 
 const location = createSimulatedLocation();
-const server = { baseUrl: String(process.env.EXPO_PUBLIC_API_URL), createSocket };
+const server = { baseUrl: getSetting('api-url'), createSocket };
 const device: Device = {
   secureStorage,
   location,

@@ -2,6 +2,7 @@ import type { LocationAccess } from '@/device/types';
 
 /** The simulated phone's state. It lives in localStorage under `preview:<name>`, where a browser test can set it. */
 interface Settings {
+  'api-url': string;
   'location-access': LocationAccess;
   'camera-access': 'granted' | 'denied';
   controls: 'visible' | 'hidden';
@@ -9,6 +10,7 @@ interface Settings {
 }
 
 const DEFAULTS: Settings = {
+  'api-url': String(process.env.EXPO_PUBLIC_API_URL),
   'location-access': 'granted',
   'camera-access': 'granted',
   controls: 'visible',
