@@ -104,8 +104,8 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
   const findSelected = (kind: ResourceKind): AssignmentOption | undefined =>
     options?.[kind].find((option) => option.id === selection[kind]);
   const selectedOptions = RESOURCE_KINDS.flatMap((kind) => findSelected(kind) ?? []);
-  const isUnassigning = selectedOptions.length === 0 && Boolean(trip.driver ?? trip.vehicle);
-  const canSubmit = options && (selectedOptions.length > 0 || isUnassigning);
+  const isRemoving = RESOURCE_KINDS.some((kind) => trip[kind] && selection[kind] === null);
+  const canSubmit = selectedOptions.length > 0 || isRemoving;
 
   function selectOption(id: string | null): void {
     setChoices({ ...choices, [activeKind]: id });
@@ -130,7 +130,7 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
     <>
       <SelectionNotice options={selectedOptions} />
       <Button
-        label={options && isUnassigning ? assign.unassign : assign.submit}
+        label={isRemoving ? text.common.save : assign.submit}
         isDisabled={!canSubmit || selectedOptions.some((option) => option.conflict)}
         isLoading={save.isPending}
         onPress={submit}

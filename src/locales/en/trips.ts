@@ -62,7 +62,6 @@ export const trips = {
     title: (tripNumber: string) => `Assign ${tripNumber}`,
     notChosen: 'Not chosen',
     submit: 'Assign',
-    unassign: 'Unassign',
     driver: {
       list: 'Drivers',
       search: 'Search drivers',

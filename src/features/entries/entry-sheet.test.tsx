@@ -1,0 +1,150 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildStartedTrip, buildTrip } from '@test/builders';
+import { setOnline } from '@test/network';
+import { fillField, findEntryRow, pressControl, renderDriverTrip, renderTrip } from '@test/render-trip';
+
+async function waitForEntry(store) {
+  await waitFor(() => expect(store.entries).toHaveLength(1));
+  return store.entries[0];
+}
+
+async function fillExpense(amount) {
+  await pressControl('Add expense');
+  await fillField('Amount (₹)', amount);
+}
+
+describe('an expense', () => {
+  it('is fuel from the driver’s cash unless they choose otherwise', async () => {
+    const { api, store } = await renderDriverTrip(buildStartedTrip());
+
+    await fillExpense('₹ 2,000');
+    await pressControl('Save expense');
+
+    expect(await waitForEntry(store)).toMatchObject({ category: 'fuel', amount: '2000', cash_member_id: api.member.id });
+  });
+
+  it('leaves the driver’s cash alone when the company paid', async () => {
+    const { api, store } = await renderDriverTrip(buildStartedTrip());
+
+    await fillExpense('120');
+    await pressControl('Company', 'radio');
+    await pressControl('Save expense');
+
+    await waitForEntry(store);
+    expect(api.getRequests('post', '/trips/{id}/entries')[0].body.cash_member_id).toBeNull();
+  });
+
+  it('is refused with an ambiguous amount', async () => {
+    const { store } = await renderDriverTrip(buildStartedTrip());
+
+    await fillExpense('1,5');
+    await pressControl('Save expense');
+
+    expect(await screen.findByText(/Check the commas/)).toBeOnTheScreen();
+    expect(store.entries).toEqual([]);
+  });
+
+  it('shows on the timeline as pending while offline', async () => {
+    await renderDriverTrip(buildStartedTrip());
+    setOnline(false);
+
+    await fillExpense('2000');
+    await pressControl('Save expense');
+
+    expect(await screen.findByText('Pending sync (1)')).toBeOnTheScreen();
+    expect((await findEntryRow('−₹2,000')).getByRole('img')).toBeOnTheScreen();
+  });
+
+  it('stays in the form when the phone cannot store it', async () => {
+    await renderDriverTrip(buildStartedTrip());
+    await fillExpense('2000');
+    const setItem = jest.mocked(AsyncStorage.setItem);
+    const storeItem = setItem.getMockImplementation();
+    setItem.mockRejectedValue(new Error('database or disk is full'));
+
+    await pressControl('Save expense');
+
+    expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount (₹)')).toHaveDisplayValue('2000');
+    setItem.mockImplementation(storeItem);
+  });
+
+  it('asks before a typed amount is discarded', async () => {
+    await renderDriverTrip(buildStartedTrip());
+    await fillExpense('2000');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a payment', () => {
+  it('starts from the balance due', async () => {
+    await renderDriverTrip(buildStartedTrip({ paid_amount: '1000.00', balance_due: '2150.00' }));
+
+    await pressControl('Record payment');
+
+    expect(await screen.findByLabelText('Amount (₹)')).toHaveDisplayValue('2150');
+  });
+
+  it('says when it exceeds the balance', async () => {
+    await renderDriverTrip(buildStartedTrip());
+
+    await pressControl('Record payment');
+    await fillField('Amount (₹)', '3200');
+
+    expect(screen.getByText('₹50.00 more than is due, kept as credit')).toBeOnTheScreen();
+  });
+
+  it('can be a prepayment that the office credits to the driver’s cash', async () => {
+    const trip = buildTrip();
+    const { store } = await renderTrip(trip);
+
+    await pressControl('Record payment');
+    await pressControl('Ramesh Yadav', 'radio');
+    await pressControl('Save payment');
+
+    expect(await waitForEntry(store)).toMatchObject({ type: 'payment', method: 'cash', cash_member_id: trip.driver_id });
+  });
+});
+
+it('requires the place of a checkpoint', async () => {
+  await renderDriverTrip(buildStartedTrip());
+
+  await pressControl('Add checkpoint');
+  await pressControl('Save checkpoint');
+
+  expect(await screen.findByText('Enter the place')).toBeOnTheScreen();
+});
+
+it('saves an odometer reading from the note sheet', async () => {
+  const { store } = await renderDriverTrip(buildStartedTrip());
+
+  await pressControl('Add note');
+  await pressControl('Odometer', 'radio');
+  await fillField('Odometer (km)', '40,215');
+  await pressControl('Save reading');
+
+  expect(await waitForEntry(store)).toMatchObject({ type: 'odometer', odometer: 40_215 });
+});
+
+it('requires the photo of a photo entry', async () => {
+  await renderDriverTrip(buildStartedTrip());
+
+  await pressControl('Add note');
+  await pressControl('Photo', 'radio');
+  await pressControl('Save photo');
+
+  expect(await screen.findByText('Take or choose a photo')).toBeOnTheScreen();
+});
+
+it('offers a driver no backdating', async () => {
+  await renderDriverTrip(buildStartedTrip());
+
+  await fillExpense('100');
+
+  expect(screen.queryByText('This happened earlier')).toBeNull();
+});

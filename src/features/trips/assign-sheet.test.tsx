@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTrip } from '@test/builders';
+import { createApiError } from '@test/fake-api';
+import { buildDriverOption, buildVehicleOption, installAssignment } from '@test/fake-api/trips';
+import { chooseTripAction, pressControl, renderTrip } from '@test/render-trip';
+
+const CONFLICT = {
+  trip_id: 'other-trip',
+  trip_number: 'T-0007',
+  start_at: '2026-03-02T04:30:00Z',
+  end_at: '2026-03-02T12:30:00Z',
+};
+
+async function openAssignSheet(availability = {}) {
+  const { api, store } = await renderTrip(buildTrip({ status: 'unassigned' }));
+  installAssignment(api, store, availability);
+  await pressControl('Assign driver and vehicle');
+  return { api, store };
+}
+
+it('assigns the chosen driver with a free vehicle of the booked type', async () => {
+  const vehicles = [
+    buildVehicleOption({ id: 'sedan', type: 'Sedan' }),
+    buildVehicleOption({ id: 'busy', conflict: CONFLICT }),
+    buildVehicleOption({ id: 'free' }),
+  ];
+  const { store } = await openAssignSheet({ vehicles });
+
+  await pressControl(/Ramesh Yadav/, 'radio');
+  await pressControl('Assign');
+
+  expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
+  expect(store.trips[0]).toMatchObject({ driver_id: 'driver-1', vehicle_id: 'free' });
+});
+
+it('blocks a busy driver, naming the other trip and its times', async () => {
+  await openAssignSheet({ drivers: [buildDriverOption({ conflict: CONFLICT })] });
+
+  await pressControl(/Ramesh Yadav/, 'radio');
+
+  expect(screen.getByText(/Ramesh Yadav is already on T-0007, 2 Mar.*10:00 am – 6:00 pm/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Assign' })).toBeDisabled();
+});
+
+it('warns of an expiring licence without blocking', async () => {
+  const warnings = [{ code: 'licence_expires', expiry_date: '2026-03-01' } as const];
+  await openAssignSheet({ drivers: [buildDriverOption({ warnings })] });
+
+  await pressControl(/Ramesh Yadav/, 'radio');
+
+  expect(screen.getByText('Licence valid only until 1 Mar 2026')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Assign' })).toBeEnabled();
+});
+
+it('shows a conflict that arose after the sheet opened', async () => {
+  const { api, store } = await openAssignSheet();
+  await pressControl(/Ramesh Yadav/, 'radio');
+  installAssignment(api, store, { drivers: [buildDriverOption({ conflict: CONFLICT })] });
+  api.on('put', '/trips/{id}/assignment', () => {
+    throw createApiError(409, 'assignment_conflict', {
+      params: { ...CONFLICT, resource: 'driver', name: 'Ramesh Yadav' },
+    });
+  });
+
+  await pressControl('Assign');
+
+  expect(await screen.findByText('Schedule conflict')).toBeOnTheScreen();
+});
+
+it('returns the trip to unassigned when its driver is removed', async () => {
+  const { api, store } = await renderTrip(buildTrip({ driver_id: 'driver-1', vehicle_id: 'vehicle-1' }));
+  installAssignment(api, store);
+
+  await chooseTripAction('Change driver or vehicle');
+  await pressControl('No driver for now', 'radio');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
+});
+
+it('says where to add a driver when there is none', async () => {
+  await openAssignSheet({ drivers: [] });
+
+  expect(await screen.findByText('No drivers yet')).toBeOnTheScreen();
+});
