@@ -5,6 +5,7 @@ import type { Trip } from '@/api/types';
 import { createEndOdometerSchema } from '@/features/trips/odometer-rules';
 import { allowBlank, createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
 import type { Formatter } from '@/lib/formatter';
+import { MAX_AMOUNT } from '@/lib/pricing';
 import type { Catalog } from '@/locales/catalogs';
 import type { EntryInput } from '@/outbox/use-trip-actions';
 
@@ -12,7 +13,6 @@ import { createBackdateSchema } from './backdate-field';
 import type { AddedEntryType } from './entry-rules';
 import { EXPENSE_CATEGORIES, PAYMENT_METHODS, type ExpenseCategory, type PaymentMethod } from './entry-styles';
 
-export const MAX_AMOUNT = 999_999_999.99;
 const MAX_PLACE_LENGTH = 200;
 const MAX_NOTE_LENGTH = 2000;
 

@@ -5,6 +5,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import type { Trip } from '@/api/types';
 import { FormChipField } from '@/components/form/form-chip-field';
 import { FormFigureField } from '@/components/form/form-text-field';
+import { UpiQrCode } from '@/features/documents/upi-qr-code';
 import { useFormat } from '@/hooks/use-format';
 import type { Formatter } from '@/lib/formatter';
 import { parseDecimal } from '@/lib/parse-decimal';
@@ -54,7 +55,7 @@ export function MoneyFields({ control, trip }: MoneyFieldsProps): ReactElement {
   const text = useText();
   const format = useFormat();
   const { form, categories, methods } = text.entries;
-  const [type, typedAmount] = useWatch({ control, name: ['type', 'amount'] });
+  const [type, typedAmount, method] = useWatch({ control, name: ['type', 'amount', 'method'] });
   const amount = parseDecimal(typedAmount).value;
   const hints: Partial<Record<typeof type, string>> = {
     payment: describePaymentEffect(amount, trip.balance_due, text, format),
@@ -89,6 +90,7 @@ export function MoneyFields({ control, trip }: MoneyFieldsProps): ReactElement {
           options={PAYMENT_METHODS.map((value) => ({ value, label: methods[value], icon: METHOD_ICONS[value] }))}
         />
       )}
+      {type === 'payment' && method === 'upi' && amount ? <UpiQrCode amount={amount} note={trip.number} /> : null}
       <CashHolderField control={control} trip={trip} />
     </>
   );

@@ -11,10 +11,10 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { MAX_AMOUNT } from '@/features/entries/entry-form';
 import { createReasonSchema, ReasonField } from '@/features/entries/reason-field';
 import { useFormat } from '@/hooks/use-format';
 import { allowBlank, createDecimalSchema } from '@/lib/field-schemas';
+import { MAX_AMOUNT } from '@/lib/pricing';
 import { useText } from '@/locales/use-text';
 
 import { CancellationBalance } from './cancellation-balance';

@@ -10,9 +10,9 @@ import { FormFigureField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
-import { MAX_AMOUNT } from '@/features/entries/entry-form';
 import { useFormat } from '@/hooks/use-format';
 import { createDecimalSchema } from '@/lib/field-schemas';
+import { MAX_AMOUNT } from '@/lib/pricing';
 import { useText } from '@/locales/use-text';
 
 import { CancellationBalance } from './cancellation-balance';

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import type { Trip } from '@/api/types';
@@ -9,6 +10,7 @@ import { FormFigureField } from '@/components/form/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SignaturePad } from '@/features/documents/signature-pad';
 import { BackdateField, createBackdateSchema } from '@/features/entries/backdate-field';
 import { EntrySheet } from '@/features/entries/entry-sheet';
 import { applyDraft, FormPhotoField, type FormDraft } from '@/features/entries/form-photo-field';
@@ -52,6 +54,24 @@ function LastPaymentPrompt({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
+/** The pad opens on request, because the keyboard and the pad do not fit on one screen. */
+function SignatureField({ value, onChange }: { value: string; onChange: (path: string) => void }): ReactElement {
+  const { end } = useText().trips;
+  const [isOpen, setIsOpen] = useState(value !== '');
+  if (isOpen) return <SignaturePad value={value} onChange={onChange} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="draw"
+      label={end.addSignature}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsOpen(true);
+      }}
+    />
+  );
+}
+
 interface EndTripSheetProps {
   trip: Trip;
   draft?: FormDraft;
@@ -80,6 +100,7 @@ export function EndTripSheet({ trip, draft, onClose }: EndTripSheetProps): React
   const { control } = form;
   const { isDirty, isSubmitting } = form.formState;
   const typedOdometer = useWatch({ control, name: 'odometer' });
+  const { field: signatureField } = useController({ control, name: 'signature' });
   const submit = useOutboxSubmit(form, {
     enqueue: ({ odometer, signature, createdAt, photoFile }) =>
       actions.endTrip({ odometer, signature: signature || undefined, created_at: createdAt }, photoFile),
@@ -108,6 +129,7 @@ export function EndTripSheet({ trip, draft, onClose }: EndTripSheetProps): React
         label={odometerText.tripDistance}
         distanceKm={calculateDistanceKm(startOdometerKm, typedOdometer)}
       />
+      <SignatureField value={signatureField.value} onChange={signatureField.onChange} />
       <FormPhotoField form={form} name="photoFile" formName="end" tripId={trip.id} label={odometerText.photo} />
       <BackdateField control={control} name="createdAt" />
     </Sheet>

@@ -6,7 +6,9 @@ import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { TripDocuments } from '@/features/documents/trip-documents';
 import { EntryList } from '@/features/entries/entry-list';
+import { PriceSummary } from '@/features/pricing/price-summary';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 import { hasAccess } from '@/navigation/access';
@@ -30,6 +32,7 @@ function PriceSection({ trip }: { trip: Trip }): ReactElement | null {
         title={trip.status === 'cancelled' ? money.priceBeforeCancellation : money.price}
         action={canReprice(trip) ? repriceAction : undefined}
       />
+      <PriceSummary price={trip.price} />
       {canEdit(trip) && trip.invoice_id ? <Text variant="caption">{money.invoiced}</Text> : null}
     </>
   );
@@ -56,6 +59,7 @@ export function MoneyTab({ trip, refetchTrip }: TripTabProps): ReactElement {
           footer={
             <View className="gap-3 pt-2">
               <PriceSection trip={trip} />
+              <TripDocuments trip={trip} />
             </View>
           }
           onRefresh={() => Promise.all([refetchTrip(), query.refetch()])}

@@ -7,6 +7,14 @@ import { buildCompletedTrip } from '@test/fake-api/trips';
 import { renderApp } from '@test/render-app';
 import { findEntryRow, pressControl, renderTrip } from '@test/render-trip';
 
+// Jest lays nothing out, so every row would measure 0 high and fit on the screen.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 480 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
+
 async function countMountedRows(entryCount) {
   const entries = Array.from({ length: entryCount }, (_, index) => buildEntry({ text: `Note ${index}` }));
   await renderTrip(buildCompletedTrip(), { entries });
