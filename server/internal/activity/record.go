@@ -102,8 +102,13 @@ func Record(tx *gorm.DB, actor model.Actor, change Change) error {
 	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error
 }
 
-// EraseDetails removes the stored values from the rows about one record, and gives those rows a new label.
-func EraseDetails(tx *gorm.DB, orgID, entityID uuid.UUID, label string) error {
-	return tx.Model(&model.ActivityLog{}).Where("org_id = ? AND entity_id = ?", orgID, entityID).
-		Updates(map[string]any{"entity_label": label, "diff": "{}"}).Error
+// AnonymizeMember removes the stored values from the rows about a member,
+// and replaces the member's name in the labels of those rows and of their cash transfers.
+func AnonymizeMember(tx *gorm.DB, orgID, memberID uuid.UUID, name string) error {
+	return tx.Model(&model.ActivityLog{}).Where("org_id = ?", orgID).
+		Where("entity_id = ? OR diff #>> '{member_id,after}' = ?", memberID, memberID.String()).
+		Updates(map[string]any{
+			"entity_label": name,
+			"diff":         gorm.Expr("CASE WHEN entity_id = ? THEN '{}' ELSE diff END", memberID),
+		}).Error
 }

@@ -121,7 +121,7 @@ func (s Service) anonymizeMember(tx *gorm.DB, member model.Member) error {
 	if err := tracking.DeletePositions(tx, member); err != nil {
 		return err
 	}
-	if err := activity.EraseDetails(tx, member.OrgID, member.ID, anonymousName); err != nil {
+	if err := activity.AnonymizeMember(tx, member.OrgID, member.ID, anonymousName); err != nil {
 		return err
 	}
 	return recordMemberChange(tx, actor, anonymous, activity.ActionDelete, nil, nil)
