@@ -23,3 +23,12 @@ export async function readSharedFile(page: Page, share: () => Promise<unknown>) 
   const [download] = await Promise.all([page.waitForEvent('download'), share()]);
   return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') };
 }
+
+/** Runs `share` and shows the shared PDF's HTML in a new page. */
+export async function openSharedPdf(page: Page, share: () => Promise<unknown>) {
+  const { content } = await readSharedFile(page, share);
+  const pdfPage = await page.context().newPage();
+  await pdfPage.setViewportSize({ width: 680, height: 1000 });
+  await pdfPage.setContent(content);
+  return pdfPage;
+}

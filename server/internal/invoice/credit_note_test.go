@@ -9,6 +9,7 @@ import (
 
 	"tourmile/server/internal/activity"
 	"tourmile/server/internal/invoice"
+	"tourmile/server/internal/model"
 	"tourmile/server/internal/testutil"
 )
 
@@ -32,6 +33,22 @@ func TestCreditedTripIsRepricedAndInvoicedAgain(t *testing.T) {
 	assert.Equal(t, "INV/26-27/00002", corrected.Number)
 	assert.Equal(t, "4200.00", corrected.Total.String())
 	assert.Equal(t, "3150.00", getInvoice(owner, original.ID).Total.String())
+}
+
+func TestInvoicedTripCannotBeCancelled(t *testing.T) {
+	owner := newRegisteredOwner(t)
+	issued := issueInvoice(owner, completeTrip(owner))
+
+	response := owner.PostStatus(issued.TripID, model.TripCancelled, testutil.Object{"text": "Booked twice"})
+
+	response.RequireProblem(http.StatusConflict, "trip_invoiced")
+}
+
+func TestCreditedTripCanBeCancelled(t *testing.T) {
+	owner := newRegisteredOwner(t)
+	credited := issueCreditNote(owner, issueInvoice(owner, completeTrip(owner)).ID)
+
+	assert.Equal(t, model.TripCancelled, owner.CancelTrip(credited.TripID).Status)
 }
 
 func TestRepeatedCreditNoteLeavesNewerInvoiceLive(t *testing.T) {

@@ -34,10 +34,8 @@ export function listGstDetails(text: Catalog, invoice: Invoice): LabeledValue[] 
 /** Returns the lines under a party's name. Without `hasGstWording` they hold no GST wording. */
 export function listPartyLines(text: Catalog, party: Schemas['InvoiceParty'], hasGstWording: boolean): string[] {
   const taxIdLabel = hasGstWording ? text.invoices.gstin : text.invoices.taxId;
-  return [
-    ...party.address.split('\n'),
-    hasGstWording ? formatState(text, party.state_code) : '',
-    party.phone,
-    party.tax_id && `${taxIdLabel} ${party.tax_id}`,
-  ].filter(Boolean);
+  const addressParts = [...party.address.split(/[\s,]*\n\s*/), hasGstWording && formatState(text, party.state_code)];
+  return [addressParts.filter(Boolean).join(', '), party.phone, party.tax_id && `${taxIdLabel} ${party.tax_id}`].filter(
+    Boolean,
+  );
 }

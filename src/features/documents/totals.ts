@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { Schemas, Trip } from '@/api/types';
+import { calculateTotals } from '@/lib/pricing';
 
 import type { DocumentContext, LabeledValue } from './document-context';
 
@@ -17,18 +18,17 @@ function createRowIfNonZero(context: DocumentContext, label: string, amount: Big
 
 /** Returns the rows between a quotation's line items and its total. */
 export function listQuotationTotals(context: DocumentContext, quotation: Schemas['Quotation']): LabeledValue[] {
-  const { documents } = context.text;
-  const taxAmount = Big(quotation.total).minus(quotation.subtotal).plus(quotation.discount);
+  const { pricing } = context.text;
   return [
-    createRow(context, documents.subtotal, quotation.subtotal),
-    ...createRowIfNonZero(context, documents.discount, Big(quotation.discount).neg()),
-    ...createRowIfNonZero(context, documents.tax(quotation.tax_pct), taxAmount),
+    createRow(context, pricing.subtotal, quotation.subtotal),
+    ...createRowIfNonZero(context, pricing.discount, Big(quotation.discount).neg()),
+    ...createRowIfNonZero(context, pricing.taxAt(quotation.tax_pct), calculateTotals(quotation).tax),
   ];
 }
 
 function listTaxRows(context: DocumentContext, { tax_scheme, amounts }: Invoice): LabeledValue[] {
-  const { documents, invoices } = context.text;
-  if (tax_scheme === 'plain') return createRowIfNonZero(context, documents.tax(amounts.tax_pct), amounts.tax_amount);
+  const { invoices, pricing } = context.text;
+  if (tax_scheme === 'plain') return createRowIfNonZero(context, pricing.taxAt(amounts.tax_pct), amounts.tax_amount);
   const taxableRow = createRow(context, invoices.taxableValue, amounts.taxable_value);
   if (tax_scheme === 'igst') return [taxableRow, createRow(context, invoices.igst(amounts.tax_pct), amounts.igst)];
   const halfRate = Big(amounts.tax_pct).div(2).toString();
@@ -41,12 +41,12 @@ function listTaxRows(context: DocumentContext, { tax_scheme, amounts }: Invoice)
 
 /** Returns the rows between an invoice's line items and its total. */
 export function listInvoiceTotals(context: DocumentContext, invoice: Invoice): LabeledValue[] {
-  const { documents, invoices } = context.text;
+  const { invoices, pricing } = context.text;
   const { subtotal, discount, round_off } = invoice.amounts;
   const repeatsTaxableValue = invoice.tax_scheme !== 'plain' && Big(discount).eq(0);
   return [
-    ...(repeatsTaxableValue ? [] : [createRow(context, documents.subtotal, subtotal)]),
-    ...createRowIfNonZero(context, documents.discount, Big(discount).neg()),
+    ...(repeatsTaxableValue ? [] : [createRow(context, pricing.subtotal, subtotal)]),
+    ...createRowIfNonZero(context, pricing.discount, Big(discount).neg()),
     ...listTaxRows(context, invoice),
     ...createRowIfNonZero(context, invoices.roundOff, round_off),
   ];

@@ -1,16 +1,16 @@
 // The parts that an issued invoice and its preview share.
-import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Card, Divider } from '@/components/ui/card';
+import { Card, RowGroup } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ValueRow } from '@/components/ui/value-row';
 import type { LabeledValue } from '@/features/documents/document-context';
 import { listInvoiceItems, listPartyLines } from '@/features/documents/invoice-content';
 import { listInvoiceTotals } from '@/features/documents/totals';
 import { useDocumentContext } from '@/features/documents/use-document-context';
+import { LineRow } from '@/features/pricing/line-row';
 import { useText } from '@/locales/use-text';
 
 interface SectionProps {
@@ -36,21 +36,14 @@ export function PriceCard({ invoice }: SectionProps): ReactElement {
   const context = useDocumentContext();
   const { text, format } = context;
   return (
-    <Card className="gap-2.5">
-      {listInvoiceItems(text, invoice).map(({ description, qty, rate }, index) => (
-        <View key={index} accessible className="flex-row gap-3">
-          <View className="flex-1">
-            <Text className="font-semibold">{description}</Text>
-            <Text variant="caption">{`${format.number(qty)} × ${format.shortMoney(rate)}`}</Text>
-          </View>
-          <Text className="font-bold">{format.money(Big(qty).times(rate))}</Text>
-        </View>
+    <RowGroup>
+      {listInvoiceItems(text, invoice).map((line, index) => (
+        <LineRow key={index} line={line} />
       ))}
-      <Divider />
-      <View>
+      <View className="px-3.5 py-3">
         <ValueRows rows={listInvoiceTotals(context, invoice)} />
-        <ValueRow isTotal label={text.documents.total} value={format.money(invoice.amounts.total)} />
+        <ValueRow isTotal label={text.pricing.total} value={format.money(invoice.amounts.total)} />
       </View>
-    </Card>
+    </RowGroup>
   );
 }

@@ -82,5 +82,5 @@ export function buildDocument({ text, format }: DocumentContext, layout: Documen
         </footer>
       </body>
     </html>`;
-  return { fileName: `${title} ${number}`.replace(/[\s/]+/g, '-'), html: page.markup };
+  return { fileName: `${title} ${number}.pdf`.replace(/[\s/]+/g, '-'), html: page.markup };
 }

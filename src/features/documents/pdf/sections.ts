@@ -1,6 +1,5 @@
-import Big from 'big.js';
-
 import type { Schemas } from '@/api/types';
+import { calculateLineAmount } from '@/lib/pricing';
 
 import type { DocumentContext, LabeledValue } from '../document-context';
 import { html, type Html } from './html';
@@ -71,13 +70,13 @@ export function renderTable(columns: Column[], rows: string[][]): Html | null {
 }
 
 export function renderItems({ text, format }: DocumentContext, items: Schemas['LineItem'][]): Html | null {
-  const { documents } = text;
+  const { documents, pricing } = text;
   return renderTable(
     [
       { heading: '#', className: 'compact' },
-      { heading: documents.description },
-      { heading: documents.quantity, className: 'numeric' },
-      { heading: documents.rate, className: 'numeric' },
+      { heading: pricing.description },
+      { heading: pricing.qty, className: 'numeric' },
+      { heading: pricing.rate, className: 'numeric' },
       { heading: documents.amount, className: 'numeric' },
     ],
     items.map(({ description, qty, rate }, index) => [
@@ -85,7 +84,7 @@ export function renderItems({ text, format }: DocumentContext, items: Schemas['L
       description,
       format.number(qty),
       format.money(rate),
-      format.money(Big(qty).times(rate)),
+      format.money(calculateLineAmount({ qty, rate })),
     ]),
   );
 }
@@ -104,7 +103,7 @@ export function renderTotals({ text, format }: DocumentContext, totals: Totals):
     <div>${totals.aside}</div>
     <div class="narrow totals">
       ${renderValueRows(rowsAbove)}
-      ${renderValueRows([{ label: text.documents.total, value: format.money(totals.total) }], 'total')}
+      ${renderValueRows([{ label: text.pricing.total, value: format.money(totals.total) }], 'total')}
       ${renderValueRows(rowsBelow)}
     </div>
   </section>`;

@@ -21,7 +21,7 @@ export const STYLESHEET = html`<style>
   }
   body {
     font:
-      9.5pt/1.5 -apple-system,
+      9pt/1.4 -apple-system,
       Roboto,
       Inter,
       sans-serif;
@@ -29,7 +29,7 @@ export const STYLESHEET = html`<style>
     overflow-wrap: anywhere;
   }
   body > * + * {
-    margin-top: 16pt;
+    margin-top: 13pt;
   }
   header,
   section,
@@ -45,7 +45,7 @@ export const STYLESHEET = html`<style>
     justify-content: space-between;
   }
   header {
-    padding: 18pt 20pt;
+    padding: 14pt 16pt;
     border-radius: 8pt 8pt 0 0;
     border-bottom: 3pt solid ${colors.accent};
     background: ${colors.header};
@@ -85,14 +85,14 @@ export const STYLESHEET = html`<style>
     flex: 0 0 215pt;
   }
   .name {
-    font-size: 11.5pt;
+    font-size: 11pt;
     font-weight: 700;
   }
   .muted {
     color: ${colors.muted};
   }
   .panel {
-    padding: 11pt 14pt;
+    padding: 9pt 14pt;
     border: 0.75pt solid ${colors.border};
     border-radius: 8pt;
     background: ${colors.background};
@@ -109,7 +109,7 @@ export const STYLESHEET = html`<style>
     display: flex;
     gap: 12pt;
     justify-content: space-between;
-    padding: 1.5pt 0;
+    padding: 1pt 0;
   }
   .value-row span {
     flex: none;
@@ -120,11 +120,11 @@ export const STYLESHEET = html`<style>
     text-align: right;
   }
   .totals .value-row {
-    padding: 2.5pt 10pt;
+    padding: 2pt 10pt;
   }
   .totals .total {
-    margin: 5pt 0;
-    padding: 7pt 10pt;
+    margin: 4pt 0;
+    padding: 5pt 10pt;
     border-radius: 5pt;
     background: ${colors.header};
     font-size: 12pt;
@@ -140,7 +140,7 @@ export const STYLESHEET = html`<style>
   }
   th,
   td {
-    padding: 6pt 10pt;
+    padding: 4.5pt 10pt;
     text-align: left;
     vertical-align: top;
     border-bottom: 0.75pt solid ${colors.border};
@@ -154,7 +154,7 @@ export const STYLESHEET = html`<style>
     width: 1%;
     white-space: nowrap;
   }
-  .compact {
+  td.compact {
     color: ${colors.muted};
   }
   .numeric {
@@ -184,7 +184,7 @@ export const STYLESHEET = html`<style>
     text-align: center;
   }
   .signature .area {
-    height: 48pt;
+    height: 42pt;
     margin-bottom: 3pt;
     border-bottom: 0.75pt solid ${colors['input-border']};
   }
