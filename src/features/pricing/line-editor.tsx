@@ -34,7 +34,9 @@ export const LineEditor = memo(function LineEditor({
   const { currencySymbol } = useFormat();
   const schema = useMemo(() => createLineSchema(text), [text]);
   const name = `items.${index}` as const;
-  const line = schema.safeParse(useWatch({ control, name, exact: false })).data;
+  // Watching `name` itself would match by prefix, so that typing in items.24 also rendered items.2.
+  const [description, qty, rate] = useWatch({ control, name: [`${name}.description`, `${name}.qty`, `${name}.rate`] });
+  const line = schema.safeParse({ description, qty, rate }).data;
   const activateLine = (): void => onActivate(lineId);
   const finishLine = (): void => {
     Keyboard.dismiss();

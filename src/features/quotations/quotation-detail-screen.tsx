@@ -4,11 +4,13 @@ import { useApiQuery } from '@/api/use-api-query';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
+import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { RouteCard } from '@/features/bookings/route-card';
 import { CustomerRow } from '@/features/customers/customer-row';
+import { useShareQuotation } from '@/features/documents/use-share-quotation';
 import { PriceSummary } from '@/features/pricing/price-summary';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
@@ -22,6 +24,7 @@ export function QuotationDetailScreen({ route, navigation }: ScreenPropsOf<'Quot
   const { quotationId } = route.params;
   const { quotations } = useText();
   const describeValidity = useValidityDescriber();
+  const { shareQuotation, isSharing } = useShareQuotation();
   const query = useApiQuery('/quotations/{id}', { path: { id: quotationId } });
   const { data } = query;
 
@@ -41,6 +44,13 @@ export function QuotationDetailScreen({ route, navigation }: ScreenPropsOf<'Quot
             />
             <RouteCard itinerary={quotation} />
             <PriceSummary price={quotation} />
+            <Button
+              variant="secondary"
+              icon="ios-share"
+              label={quotations.share}
+              isLoading={isSharing}
+              onPress={() => shareQuotation(quotation)}
+            />
             <RowGroup>
               {isUndecided(quotation.status) && (
                 <Row

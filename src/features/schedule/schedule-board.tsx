@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -74,28 +74,20 @@ interface ScheduleBoardProps {
   rows: BoardRow[];
   /** The control above the row labels. */
   corner: ReactNode;
-  empty: ReactElement;
   onRefresh: () => unknown;
 }
 
 /** Vehicles or drivers against the hours of one day. Rows are virtualized, and the hours scroll sideways. */
-export function ScheduleBoard({ day, rows, corner, empty, onRefresh }: ScheduleBoardProps): ReactElement {
+export function ScheduleBoard({ day, rows, corner, onRefresh }: ScheduleBoardProps): ReactElement {
   const { width } = useWindowDimensions();
   const refresh = useRefresh(onRefresh);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollX = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
 
   const scrollToWorkingHours = (): void =>
     scrollRef.current?.scrollTo({ x: calculateInitialScrollX(day, width - LABEL_WIDTH), animated: false });
 
-  if (rows.length === 0) {
-    return (
-      <View className="flex-1 border-t border-border bg-surface">
-        <View className="border-b border-border">{corner}</View>
-        {empty}
-      </View>
-    );
-  }
   return (
     <View className="flex-1 border-t border-border bg-surface">
       <Animated.ScrollView
@@ -104,6 +96,8 @@ export function ScheduleBoard({ day, rows, corner, empty, onRefresh }: ScheduleB
         bounces={false}
         overScrollMode="never"
         showsHorizontalScrollIndicator={false}
+        onScroll={trackScroll}
+        scrollEventThrottle={1}
         onContentSizeChange={scrollToWorkingHours}
       >
         <View style={{ width: LABEL_WIDTH + DAY_WIDTH }}>

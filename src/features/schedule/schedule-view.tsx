@@ -57,6 +57,7 @@ export function ScheduleView({ date }: { date: string }): ReactElement {
   const [tripToAssign, setTripToAssign] = useState<Trip | null>(null);
   const day = { date, timeZone: useFormat().timeZone, nowMs: useNow() };
   const query = useSchedule(day, kind);
+  const resourceSwitch = <ResourceSwitch kind={kind} onChange={setKind} />;
 
   return (
     <>
@@ -64,19 +65,18 @@ export function ScheduleView({ date }: { date: string }): ReactElement {
         {({ rows, unassignedTrips }) => (
           <>
             <UnassignedTrips trips={unassignedTrips} date={date} onAssign={setTripToAssign} />
-            <ScheduleBoard
-              day={day}
-              rows={rows}
-              corner={<ResourceSwitch kind={kind} onChange={setKind} />}
-              onRefresh={query.refetch}
-              empty={
+            {rows.length > 0 ? (
+              <ScheduleBoard day={day} rows={rows} corner={resourceSwitch} onRefresh={query.refetch} />
+            ) : (
+              <>
+                {resourceSwitch}
                 <EmptyState
                   icon={kind === 'vehicles' ? 'directions-car' : 'person'}
                   {...schedule.empty[kind]}
                   action={{ label: schedule.openFleet, onPress: () => navigation.navigate('Fleet', { tab: kind }) }}
                 />
-              }
-            />
+              </>
+            )}
           </>
         )}
       </QueryView>
