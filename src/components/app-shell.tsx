@@ -8,6 +8,7 @@ import { ThemeProvider } from '@/theme/theme-provider';
 
 import '../../global.css';
 import { ErrorBoundary } from './error-boundary';
+import { ToastHost } from './ui/toast';
 
 /** The providers that the design system needs. */
 export function AppShell({ children }: PropsWithChildren): ReactElement {
@@ -18,6 +19,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
           <ThemeProvider>
             <StatusBar style="light" />
             <ErrorBoundary>{children}</ErrorBoundary>
+            <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

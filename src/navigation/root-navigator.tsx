@@ -4,7 +4,6 @@ import { useMemo, useState, type PropsWithChildren, type ReactElement, type Reac
 import { View } from 'react-native';
 
 import { DialogHost } from '@/components/ui/dialog';
-import { ToastHost } from '@/components/ui/toast';
 import { useMember, useSession } from '@/session/use-session';
 import { useColors, useColorScheme } from '@/theme/use-colors';
 
@@ -77,7 +76,6 @@ export function RootNavigator({ children }: PropsWithChildren): ReactElement {
     <>
       <SessionContainer>{children}</SessionContainer>
       <DialogHost />
-      <ToastHost />
     </>
   );
 }
