@@ -13,8 +13,8 @@ import { createBackdateSchema } from './backdate-field';
 import type { AddedEntryType } from './entry-rules';
 import { EXPENSE_CATEGORIES, PAYMENT_METHODS, type ExpenseCategory, type PaymentMethod } from './entry-styles';
 
-const MAX_PLACE_LENGTH = 200;
-const MAX_NOTE_LENGTH = 2000;
+export const MAX_PLACE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
 
 /** The fields of every entry type. The schema of the chosen `type` keeps its own and drops the rest. */
 export interface EntryFormValues {

@@ -13,7 +13,7 @@ const MAX_TRIP_DISTANCE_KM = 3000;
 type OdometerSchema = z.ZodType<number, string>;
 export type OdometerReading = 'start' | 'end';
 
-function createOdometerSchema(text: Catalog): OdometerSchema {
+export function createOdometerSchema(text: Catalog): OdometerSchema {
   return createIntegerSchema(text, { required: text.trips.odometer.required, max: MAX_ODOMETER_KM, allowsZero: true });
 }
 

@@ -52,7 +52,7 @@ function EntryTile({ type, onPress }: { type: TileType; onPress: () => void }): 
         color="foreground"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="-mx-1 text-center font-semibold"
+        className="text-center font-semibold"
       >
         {entries.types[type]}
       </Text>
