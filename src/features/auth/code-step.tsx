@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { hasStatus } from '@/api/errors';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
@@ -36,6 +37,7 @@ interface CodeStepProps {
 export function CodeStep({ email, requestedAtMs, onChangeEmail }: CodeStepProps): ReactElement {
   const labels = useText().auth.code;
   const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const actions = useSessionActions();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
@@ -43,8 +45,6 @@ export function CodeStep({ email, requestedAtMs, onChangeEmail }: CodeStepProps)
   const requestCode = useApiMutation(() => actions.requestCode(email));
   const delaySeconds = getResendDelaySeconds(requestedAtMs, useNow(1000));
   const canResend = delaySeconds === 0 || hasStatus(verifyCode.error, 401);
-
-  const showError = (error: unknown): void => showToast('error', getErrorMessage(error));
 
   const submitCode = (enteredCode: string): void => {
     if (enteredCode.length < CODE_LENGTH) return setCodeError(labels.incomplete);

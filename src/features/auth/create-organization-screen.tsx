@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RequestBody } from '@/api/types';
@@ -13,7 +11,7 @@ import { showToast } from '@/components/ui/toast';
 import { createMemberNameSchema } from '@/features/members/member-fields';
 import { createOrganizationShape, CurrencyField, TimeZoneField } from '@/features/settings/organization-fields';
 import { getDefaultCurrency, getDeviceTimeZone } from '@/features/settings/time-zones';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { useText } from '@/locales/use-text';
 import { useSessionActions } from '@/session/use-session';
 
@@ -22,13 +20,16 @@ export function CreateOrganizationScreen(): ReactElement {
   const labels = text.auth.create;
   const actions = useSessionActions();
   const timezone = getDeviceTimeZone();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({ ...createOrganizationShape(text), owner_name: createMemberNameSchema(text, { isRequired: false }) }),
-    ),
-    defaultValues: { name: '', owner_name: '', currency: getDefaultCurrency(timezone), timezone },
+  const schema = z.object({
+    ...createOrganizationShape(text),
+    owner_name: createMemberNameSchema(text, { isRequired: false }),
   });
-  useDiscardGuard(form.formState.isDirty);
+  const { form } = useRecordForm(schema, {
+    name: '',
+    owner_name: '',
+    currency: getDefaultCurrency(timezone),
+    timezone,
+  });
   const showSubmitError = useSubmitErrorHandler(form);
   // Success replaces this screen, so the toast cannot wait for the mutation's callback.
   const create = useApiMutation(async (_, body: RequestBody<'post', '/organizations'>, clientId) => {

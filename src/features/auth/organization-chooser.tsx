@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { showToast } from '@/components/ui/toast';
 import { useText } from '@/locales/use-text';
 import { useSessionActions } from '@/session/use-session';
 import { useColors } from '@/theme/use-colors';
@@ -18,14 +17,13 @@ import { useProfile } from './use-profile';
 export function OrganizationChooser(): ReactElement {
   const { auth, common } = useText();
   const colors = useColors();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { memberships, organization } = useProfile();
   const actions = useSessionActions();
   const switching = useApiMutation((_, orgId: string) => actions.switchOrganization(orgId));
 
   const openOrganization = (orgId: string): void => {
-    if (!switching.isPending)
-      switching.mutate(orgId, { onError: (error) => showToast('error', getErrorMessage(error)) });
+    if (!switching.isPending) switching.mutate(orgId, { onError: showError });
   };
 
   return (

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
 import { Button } from '@/components/ui/button';
@@ -10,7 +10,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/device/context';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
@@ -22,7 +21,7 @@ const POLL_INTERVAL_MS = 15_000;
 
 export function WaitingForInviteScreen({ navigation }: ScreenPropsOf<'WaitingForInvite'>): ReactElement {
   const labels = useText().auth.waiting;
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { sharing } = useDevice();
   const { user, memberships } = useProfile();
   const { refresh } = useSessionActions();
@@ -39,7 +38,6 @@ export function WaitingForInviteScreen({ navigation }: ScreenPropsOf<'WaitingFor
     if (memberships.length > 0) navigation.popTo('Welcome');
   }, [memberships.length, navigation]);
 
-  const showError = (error: unknown): void => showToast('error', getErrorMessage(error));
   const shareAddress = (): void => void sharing.shareText(labels.shareMessage(user.email)).catch(showError);
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePagedList } from '@/api/use-paged-list';
@@ -7,7 +7,7 @@ import { QueryList } from '@/components/query-list';
 import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { MemberRow } from '@/features/members/member-row';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useText } from '@/locales/use-text';
 
 import { DueDocumentBadges } from './due-document-badges';
@@ -16,8 +16,7 @@ import { DueDocumentBadges } from './due-document-badges';
 export function DriverList({ onAdd }: { onAdd?: () => void }): ReactElement {
   const labels = useText().fleet.drivers;
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const { field: searchField, query: q } = useSearch();
   const list = usePagedList('/members', { query: { q, can_drive: true } });
 
   const emptyState = (
@@ -31,7 +30,7 @@ export function DriverList({ onAdd }: { onAdd?: () => void }): ReactElement {
   return (
     <>
       <View className="px-4 pt-3">
-        <SearchField label={labels.search} value={searchText} onChange={setSearchText} />
+        <SearchField label={labels.search} {...searchField} />
       </View>
       <QueryList
         list={list}

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getQueryKey } from '@/api/query-keys';
 import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useApiQuery } from '@/api/use-api-query';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
+import { HeaderFigure } from '@/components/header-figure';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
@@ -14,7 +14,6 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
@@ -25,24 +24,9 @@ import { DocumentRow } from './document-row';
 import { RecentTrips } from './recent-trips';
 import { VehicleDeactivationSheet } from './vehicle-deactivation-sheet';
 
-function OdometerFigure({ odometerKm }: { odometerKm: number }): ReactElement {
-  const labels = useText().fleet.vehicles;
-  const format = useFormat();
-  return (
-    <View>
-      <Text variant="caption" color="on-header-muted">
-        {labels.odometer}
-      </Text>
-      <Text variant="figure" color="on-header">
-        {format.distance(odometerKm)}
-      </Text>
-    </View>
-  );
-}
-
 function ActivationButton({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactElement {
   const labels = useText().fleet.vehicles;
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const path = { id: vehicle.id };
   const update = useApiMutation((api, active: boolean) => api.patch('/vehicles/{id}', { path, body: { active } }), {
@@ -55,7 +39,7 @@ function ActivationButton({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactEl
         setIsSheetOpen(false);
         showToast('success', active ? labels.reactivated : labels.deactivated);
       },
-      onError: (error) => showToast('error', getErrorMessage(error)),
+      onError: showError,
     });
 
   return (
@@ -81,6 +65,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenPropsOf<'Vehicl
   const { vehicleId } = route.params;
   const { fleet, common } = useText();
   const labels = fleet.vehicles;
+  const format = useFormat();
   const query = useApiQuery('/vehicles/{id}', { path: { id: vehicleId } });
   const editVehicle = (): void => navigation.navigate('VehicleForm', { vehicleId });
 
@@ -89,7 +74,9 @@ export function VehicleDetailScreen({ route, navigation }: ScreenPropsOf<'Vehicl
       title={query.data?.reg_no ?? labels.title}
       subtitle={query.data && `${query.data.type} · ${common.seats(query.data.seats)}`}
       actions={query.data && <IconButton icon="edit" variant="header" label={labels.edit} onPress={editVehicle} />}
-      headerContent={query.data && <OdometerFigure odometerKm={query.data.odometer_km} />}
+      headerContent={
+        query.data && <HeaderFigure label={labels.odometer} value={format.distance(query.data.odometer_km)} />
+      }
     >
       <QueryView query={query}>
         {(vehicle) => (

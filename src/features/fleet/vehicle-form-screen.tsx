@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { getQueryKey } from '@/api/query-keys';
 import type { Schemas } from '@/api/types';
@@ -13,7 +11,7 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRecordForm } from '@/hooks/use-record-form';
 import { pickChangedValues } from '@/lib/changed-values';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
@@ -27,13 +25,8 @@ function VehicleForm({ vehicle }: { vehicle?: Schemas['Vehicle'] }): ReactElemen
   const labels = text.fleet.vehicles;
   const navigation = useNavigation();
   const [unconfirmedFields, setUnconfirmedFields] = useState<VehicleFields>();
-  const form = useForm({
-    resolver: zodResolver(createVehicleSchema(text)),
-    values: toVehicleFormValues(vehicle),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { isDirty, dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const { form, allowLeaving } = useRecordForm(createVehicleSchema(text), toVehicleFormValues(vehicle));
+  const { dirtyFields } = form.formState;
   const showSubmitError = useSubmitErrorHandler(form, { duplicate_reg_no: 'reg_no' });
   const save = useApiMutation(
     (api, fields: VehicleFields, clientId) =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/card';
 import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormat } from '@/hooks/use-format';
+import { useSearch } from '@/hooks/use-search';
 import { useText } from '@/locales/use-text';
 
 import { DueDocumentBadges } from './due-document-badges';
@@ -38,8 +38,7 @@ function VehicleRow({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactElement 
 
 export function VehicleList({ onAdd }: { onAdd: () => void }): ReactElement {
   const labels = useText().fleet.vehicles;
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const { field: searchField, query: q } = useSearch();
   const list = usePagedList('/vehicles', { query: { q } });
 
   const emptyState = (
@@ -53,7 +52,7 @@ export function VehicleList({ onAdd }: { onAdd: () => void }): ReactElement {
   return (
     <>
       <View className="px-4 pt-3">
-        <SearchField label={labels.search} value={searchText} onChange={setSearchText} />
+        <SearchField label={labels.search} {...searchField} />
       </View>
       <QueryList
         list={list}

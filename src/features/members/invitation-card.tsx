@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Member } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { confirmAction } from '@/components/ui/dialog';
@@ -16,13 +16,11 @@ import { useText } from '@/locales/use-text';
 export function InvitationCard({ member }: { member: Member }): ReactElement | null {
   const labels = useText().members.invitation;
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { id, email, user_id, status } = member;
   const resend = useApiMutation((api) => api.post('/members/{id}/invitation', { path: { id } }));
   const revoke = useApiMutation((api) => api.delete('/members/{id}/invitation', { path: { id } }));
   if (!email || user_id || status === 'deactivated') return null;
-
-  const showError = (error: unknown): void => showToast('error', getErrorMessage(error));
 
   const resendInvitation = (): void =>
     resend.mutate(undefined, { onSuccess: () => showToast('success', labels.resent), onError: showError });

@@ -10,7 +10,7 @@ import { ChipGroup } from '@/components/ui/chips';
 import { NoMatchState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
@@ -20,9 +20,8 @@ const STATUSES = ['active', 'invited', 'deactivated'] as const;
 
 export function MembersScreen({ navigation }: ScreenPropsOf<'Members'>): ReactElement {
   const { members, common } = useText();
-  const [searchText, setSearchText] = useState('');
   const [statusFilter, setStatusFilter] = useState<Member['status'] | 'all'>('all');
-  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const { field: searchField, query: q } = useSearch();
   const status = statusFilter === 'all' ? undefined : statusFilter;
   const list = usePagedList('/members', { query: { q, status } });
   const isOnlyMember = !q && !status && list.items.length === 1;
@@ -38,7 +37,7 @@ export function MembersScreen({ navigation }: ScreenPropsOf<'Members'>): ReactEl
       actions={<IconButton icon="add" variant="accent" label={members.add} onPress={addMember} />}
     >
       <View className="gap-2 px-4 pt-3">
-        <SearchField label={members.search} value={searchText} onChange={setSearchText} />
+        <SearchField label={members.search} {...searchField} />
         <ChipGroup
           layout="scroll"
           label={members.statusFilter}

@@ -1,7 +1,7 @@
 import { getQueryKey } from '@/api/query-keys';
 import type { RequestBody } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { showToast } from '@/components/ui/toast';
 import { useMember, useSessionActions } from '@/session/use-session';
 
@@ -21,7 +21,7 @@ interface MemberUpdate {
 
 /** Saves changes to a member. A change to the signed-in member also reloads the session, which holds their role. */
 export function useUpdateMember(memberId: string): MemberUpdate {
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const actions = useSessionActions();
   const isSelf = useMember().id === memberId;
   const path = { id: memberId };
@@ -42,7 +42,7 @@ export function useUpdateMember(memberId: string): MemberUpdate {
           showToast('success', successMessage);
           onSuccess?.();
         },
-        onError: onError ?? ((error) => showToast('error', getErrorMessage(error))),
+        onError: onError ?? showError,
       }),
   };
 }

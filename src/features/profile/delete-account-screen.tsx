@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useApiQuery } from '@/api/use-api-query';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
@@ -45,7 +45,7 @@ function UnsentItemsWarning(): ReactElement | null {
 
 function DeleteButton({ departures, isOutdated }: { departures: Departure[]; isOutdated: boolean }): ReactElement {
   const labels = useText().profile.deleteAccount;
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { user } = useProfile();
   const actions = useSessionActions();
   // Success replaces this screen, so the toast cannot wait for the mutation's callback.
@@ -64,7 +64,7 @@ function DeleteButton({ departures, isOutdated }: { departures: Departure[]; isO
       confirmLabel: labels.confirm,
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onError: (error) => showToast('error', getErrorMessage(error)) });
+    if (isConfirmed) deletion.mutate(undefined, { onError: showError });
   };
 
   return (

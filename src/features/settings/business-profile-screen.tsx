@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { FormTextField } from '@/components/form/form-text-field';
@@ -12,7 +11,7 @@ import { useOrganization } from '@/session/use-session';
 import { createBusinessProfileSchema, getBusinessProfile, type BusinessProfile } from './business-profile-schema';
 import { createGstinSchema, getGstinStateCode, usesGst } from './gst';
 import { StateField } from './state-field';
-import { useSaveOrganization } from './use-save-organization';
+import { useOrganizationForm } from './use-organization-form';
 
 function GstFields({ form }: { form: UseFormReturn<BusinessProfile> }): ReactElement {
   const text = useText();
@@ -54,12 +53,12 @@ export function BusinessProfileScreen(): ReactElement {
   const labels = text.settings.business;
   const organization = useOrganization();
   const hasGst = usesGst(organization.currency);
-  const form = useForm({
-    resolver: zodResolver(createBusinessProfileSchema(text)),
-    defaultValues: getBusinessProfile(organization),
-  });
+  const { form, submitForm, isSaving } = useOrganizationForm(
+    createBusinessProfileSchema(text),
+    getBusinessProfile(organization),
+    labels.saved,
+  );
   const { control } = form;
-  const { submitForm, isSaving } = useSaveOrganization(form, labels.saved);
 
   return (
     <FormScreen

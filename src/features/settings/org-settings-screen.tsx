@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useApiQuery } from '@/api/use-api-query';
@@ -14,7 +12,7 @@ import type { ScreenPropsOf } from '@/navigation/routes';
 import { useOrganization } from '@/session/use-session';
 
 import { createOrganizationShape, CurrencyField, formatCurrency, TimeZoneField } from './organization-fields';
-import { useSaveOrganization } from './use-save-organization';
+import { useOrganizationForm } from './use-organization-form';
 
 export function OrgSettingsScreen({ navigation }: ScreenPropsOf<'OrgSettings'>): ReactElement {
   const text = useText();
@@ -22,12 +20,8 @@ export function OrgSettingsScreen({ navigation }: ScreenPropsOf<'OrgSettings'>):
   const sessionOrganization = useOrganization();
   // The first quotation locks the currency without refreshing the session.
   const { name, currency, timezone, currency_locked } = useApiQuery('/organization').data ?? sessionOrganization;
-  const form = useForm({
-    resolver: zodResolver(z.object(createOrganizationShape(text))),
-    values: { name, currency, timezone },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { submitForm, isSaving } = useSaveOrganization(form, settings.saved);
+  const schema = z.object(createOrganizationShape(text));
+  const { form, submitForm, isSaving } = useOrganizationForm(schema, { name, currency, timezone }, settings.saved);
 
   return (
     <FormScreen
