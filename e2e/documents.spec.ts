@@ -74,12 +74,12 @@ test('a signature drawn offline reaches the office’s trip sheet', async ({ own
     await sheet.getByRole('button', { name: /signature/ }).click();
     await drawSignature(driverPage);
     await sheet.getByRole('button', { name: 'End trip' }).click();
-    await expect(driverPage.getByText('Pending sync (1)')).toBeVisible();
+    await expect(driverPage.getByRole('button', { name: 'Pending sync (1)' })).toBeVisible();
   });
 
   await test.step('the office’s trip sheet carries the signature', async () => {
     await driverPage.context().setOffline(false);
-    await expect(driverPage.getByText('Pending sync')).toBeHidden();
+    await expect(driverPage.getByRole('button', { name: 'Pending sync' })).toBeHidden();
     const officePage = await openPage(owner, `/trips/${trip.id}?tab=money`);
     const pdf = await openSharedPdf(officePage, () => officePage.getByRole('button', { name: 'Trip sheet' }).click());
     await expect(pdf.locator('.signature path')).toHaveAttribute('d', /^M\d+ \d+(L\d+ \d+){3,}$/);

@@ -30,7 +30,7 @@ test('an invoice is issued, reversed and issued again with another place of supp
   });
 
   await test.step('issue it for another state', async () => {
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
     await page.getByRole('button', { name: 'Issue invoice' }).click();
     await issueSheet.getByRole('button', { name: 'Place of supply: Maharashtra' }).click();
     await page.getByRole('textbox', { name: 'Search' }).fill('Karnataka');
