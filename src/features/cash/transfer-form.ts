@@ -2,8 +2,8 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
-import { MAX_AMOUNT } from '@/features/entries/entry-form';
 import { createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
+import { MAX_AMOUNT } from '@/lib/pricing';
 import type { Catalog } from '@/locales/catalogs';
 
 export type TransferType = Schemas['CashTransfer']['type'];
