@@ -3,47 +3,24 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { Card } from '@/components/ui/card';
-import { Icon, IconTile, type IconName } from '@/components/ui/icon';
+import { Icon, IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { EntryDescription } from '@/features/entries/describe-entry';
+import { useEntryDescriber } from '@/features/entries/use-entry-describer';
 import { useFormat } from '@/hooks/use-format';
-import type { Formatter } from '@/lib/formatter';
-import type { Catalog } from '@/locales/catalogs';
 import { useText } from '@/locales/use-text';
-import type { EntryPayload, OutboxItem } from '@/outbox/outbox-item';
+import type { OutboxItem } from '@/outbox/outbox-item';
+import { buildLocalEntry } from '@/outbox/overlay-timeline';
+import { useMember } from '@/session/use-session';
 
 import { RejectionNotice } from './rejection-notice';
 
-const ENTRY_ICONS: Record<EntryPayload['type'], IconName> = {
-  checkpoint: 'place',
-  expense: 'receipt-long',
-  note: 'notes',
-  odometer: 'speed',
-  payment: 'payments',
-  photo: 'photo-camera',
-  refund: 'undo',
-};
-
-interface ItemSummary {
-  icon: IconName;
-  title: string;
-  /** The amount or the odometer reading. */
-  figure?: string;
-  detail?: string;
-}
-
-function summarizeItem(item: OutboxItem, { sync }: Catalog, format: Formatter): ItemSummary {
-  if (item.kind === 'void') return { icon: 'block', title: sync.voided, detail: item.payload.reason };
-
-  const { odometer } = item.payload;
-  const reading = odometer === undefined ? undefined : format.distance(odometer);
-  if (item.kind === 'status') {
-    return item.payload.status === 'in_progress'
-      ? { icon: 'flag', title: sync.started, figure: reading }
-      : { icon: 'sports-score', title: sync.ended, figure: reading };
-  }
-  const { type, amount, place, text } = item.payload;
-  const figure = amount ? format.shortMoney(amount) : reading;
-  return { icon: ENTRY_ICONS[type], title: sync.entryTypes[type], figure, detail: place ?? text };
+function useItemDescription(item: OutboxItem): EntryDescription {
+  const { sync } = useText();
+  const describeEntry = useEntryDescriber();
+  const member = useMember();
+  if (item.kind !== 'void') return describeEntry(buildLocalEntry(item, member));
+  return { title: sync.voided, icon: 'block', tone: 'muted', amount: null, detail: item.payload.reason };
 }
 
 interface OutboxItemCardProps {
@@ -52,14 +29,13 @@ interface OutboxItemCardProps {
 }
 
 export function OutboxItemCard({ item, isBlocked }: OutboxItemCardProps): ReactElement {
-  const text = useText();
   const format = useFormat();
-  const { icon, title, figure, detail } = summarizeItem(item, text, format);
+  const { icon, tone, title, amount, detail } = useItemDescription(item);
 
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconTile name={icon} tone={item.state === 'rejected' ? 'error' : 'primary'} />
+        <IconTile name={icon} tone={item.state === 'rejected' ? 'error' : tone} />
         <View className="flex-1">
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption">{`${item.trip.number} · ${format.dateTime(item.created_at)}`}</Text>
@@ -69,7 +45,7 @@ export function OutboxItemCard({ item, isBlocked }: OutboxItemCardProps): ReactE
             </Text>
           ) : null}
         </View>
-        {figure ? <Text variant="rowTitle">{figure}</Text> : null}
+        {amount ? <Text variant="rowTitle">{amount}</Text> : null}
       </View>
       {item.state === 'pending' ? <WaitingReason item={item} isBlocked={isBlocked} /> : <RejectionNotice item={item} />}
     </Card>

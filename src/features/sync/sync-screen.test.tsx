@@ -29,7 +29,7 @@ it('lists an item that waits for a connection', async () => {
 
   await renderApp('/sync', { api });
 
-  expect(await screen.findByText('₹1,500')).toBeOnTheScreen();
+  expect(await screen.findByText('+₹1,500')).toBeOnTheScreen();
   expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
 });
 

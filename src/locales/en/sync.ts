@@ -10,18 +10,7 @@ export const sync = {
     title: 'Saved on this phone',
     message: 'These are sent in order as soon as there is a connection. You can keep working.',
   },
-  started: 'Trip started',
-  ended: 'Trip ended',
   voided: 'Entry voided',
-  entryTypes: {
-    checkpoint: 'Checkpoint',
-    expense: 'Expense',
-    note: 'Note',
-    odometer: 'Odometer reading',
-    payment: 'Payment',
-    photo: 'Photo',
-    refund: 'Refund',
-  },
   waiting: {
     offline: 'Waiting for a connection',
     queued: 'Sending',
