@@ -85,6 +85,10 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # A Go type's name is its OpenAPI schema name, which must be unique without the package.
+      - linters: [revive]
+        text: "type name will be used as .* stutters"
 
 formatters:
   enable:

@@ -2,10 +2,14 @@ package httpapi
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"io"
+	"log/slog"
 	"mime"
 	"net/http"
 	"reflect"
+	"runtime/debug"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -59,7 +63,11 @@ func RespondDownload(contentType, filename string, write func(context.Context, i
 		reader, writer := io.Pipe()
 		go func() {
 			defer cancel()
-			writer.CloseWithError(write(ctx, writer))
+			err := writeRecovering(ctx, writer, write)
+			if err != nil && !errors.Is(err, io.ErrClosedPipe) {
+				slog.ErrorContext(ctx, "download failed", "error", err)
+			}
+			writer.CloseWithError(err)
 		}()
 
 		c := humafiber.Unwrap(humaCtx)
@@ -67,4 +75,14 @@ func RespondDownload(contentType, filename string, write func(context.Context, i
 		c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": filename}))
 		c.Response().SetBodyStream(reader, -1)
 	}}
+}
+
+// writeRecovering turns a panic into an error. write runs outside the request's goroutine, where a panic would end the process.
+func writeRecovering(ctx context.Context, writer io.Writer, write func(context.Context, io.Writer) error) (err error) {
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("panic: %v\n%s", cause, debug.Stack())
+		}
+	}()
+	return write(ctx, writer)
 }

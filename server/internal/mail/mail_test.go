@@ -35,7 +35,9 @@ func listPendingJobs(t *testing.T, server *testutil.Server) []testutil.Job {
 
 func TestInvitationKeepsUserTextOutOfHeaders(t *testing.T) {
 	server := testutil.NewServer(t)
-	owner := server.CreateOwner(func(organization *model.Organization) { organization.Name = "<b>अरावली</b>\r\nTo: other@example.com" })
+	owner := server.CreateOwner(func(organization *model.Organization) {
+		organization.Name = "<b>अरावली</b>\r\nTo: other@example.com"
+	})
 
 	require.NoError(t, newQueue(server).Deliver(t.Context(), queueInvitation(owner)))
 
