@@ -53,7 +53,7 @@ test('shows a UPI code for the balance without a connection', async ({ owner, dr
   await expect(page.getByText('Trip started')).toBeVisible();
   await page.context().setOffline(true);
 
-  await page.getByRole('button', { name: 'Payment' }).click();
+  await page.getByRole('button', { name: 'Record payment' }).click();
   await page.getByRole('radio', { name: 'UPI' }).click();
 
   await expect

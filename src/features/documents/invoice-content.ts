@@ -1,6 +1,6 @@
 // The parts of an invoice that its screen and its PDF both show.
 import type { Schemas } from '@/api/types';
-import { getStateName } from '@/features/settings/gst';
+import { createGstinSchema, getStateName } from '@/features/settings/gst';
 import type { Catalog } from '@/locales/catalogs';
 
 import type { LabeledValue } from './document-context';
@@ -33,7 +33,9 @@ export function listGstDetails(text: Catalog, invoice: Invoice): LabeledValue[] 
 
 /** Returns the lines under a party's name. Without `hasGstWording` they hold no GST wording. */
 export function listPartyLines(text: Catalog, party: Schemas['InvoiceParty'], hasGstWording: boolean): string[] {
-  const taxIdLabel = hasGstWording ? text.invoices.gstin : text.invoices.taxId;
+  // A foreign customer's tax ID is not a GSTIN.
+  const isGstin = hasGstWording && createGstinSchema(text).safeParse(party.tax_id).success;
+  const taxIdLabel = isGstin ? text.invoices.gstin : text.invoices.taxId;
   const addressParts = [...party.address.split(/[\s,]*\n\s*/), hasGstWording && formatState(text, party.state_code)];
   return [addressParts.filter(Boolean).join(', '), party.phone, party.tax_id && `${taxIdLabel} ${party.tax_id}`].filter(
     Boolean,

@@ -28,7 +28,7 @@ export function InvoiceCard({ invoice }: { invoice: Schemas['InvoiceSummary'] })
       </View>
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
-          {[invoice.number, format.date(invoice.issue_date), invoice.trip_number].join(' · ')}
+          {`${invoice.number} · ${format.date(invoice.issue_date)}`}
         </Text>
         <PaymentBadge invoice={invoice} />
       </View>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useApiQuery } from '@/api/use-api-query';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { ListSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { getInvoiceTitle, listGstDetails } from '@/features/documents/invoice-content';
 import { buildCreditNotePdf, buildInvoicePdf } from '@/features/documents/pdf/invoice-pdf';
 import { listPaymentTotals } from '@/features/documents/totals';
@@ -112,7 +114,16 @@ export function InvoiceDetailScreen({ route }: ScreenPropsOf<'InvoiceDetail'>): 
     <Screen
       title={invoice?.number ?? text.invoices.invoice}
       subtitle={invoice && `${getInvoiceTitle(text, invoice)} · ${format.fullDate(invoice.issue_date)}`}
-      actions={invoice && <PaymentBadge invoice={invoice} />}
+      headerContent={
+        invoice && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="figure" color="on-header">
+              {format.money(invoice.total)}
+            </Text>
+            <PaymentBadge invoice={invoice} />
+          </View>
+        )
+      }
       footer={invoice && <ShareButtons invoice={invoice} />}
     >
       <QueryView query={query} skeleton={<ListSkeleton shape="card" />}>

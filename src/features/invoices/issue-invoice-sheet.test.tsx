@@ -4,7 +4,7 @@ import { buildTrip } from '@test/builders';
 import { createApiError, createFakeApi } from '@test/fake-api';
 import { buildInvoice, installInvoices } from '@test/fake-api/invoices';
 import { installTripStore } from '@test/fake-api/trip-store';
-import { renderApp } from '@test/render-app';
+import { flushEffects, renderApp } from '@test/render-app';
 
 async function openSheet(preview?: ReturnType<typeof buildInvoice>) {
   const api = createFakeApi();
@@ -18,14 +18,15 @@ async function openSheet(preview?: ReturnType<typeof buildInvoice>) {
   return api;
 }
 
-function pressIssue() {
-  fireEvent.press(screen.getByRole('button', { name: 'Issue' }));
+async function pressIssue() {
+  await flushEffects();
+  fireEvent.press(await screen.findByRole('button', { name: 'Issue', disabled: false }));
 }
 
 it('opens the invoice once it is issued', async () => {
   await openSheet();
 
-  pressIssue();
+  await pressIssue();
 
   expect(await screen.findByText('Tax invoice · 11 Jan 2027')).toBeOnTheScreen();
 });
@@ -44,7 +45,7 @@ it('sends reverse charge for a trip without tax', async () => {
   const api = await openSheet(buildInvoice({ amounts: { ...buildInvoice().amounts, tax_pct: '0' } }));
 
   fireEvent(screen.getByLabelText('Reverse charge'), 'valueChange', true);
-  pressIssue();
+  await pressIssue();
 
   await screen.findByText('Tax invoice · 11 Jan 2027');
   expect(api.getRequests('post', '/invoices')).toMatchObject([{ body: { reverse_charge: true } }]);
@@ -62,7 +63,7 @@ it('gives the reason when the server refuses', async () => {
     throw createApiError(409, 'invoice_exists');
   });
 
-  pressIssue();
+  await pressIssue();
 
   expect(await screen.findByText('This trip already has an invoice.')).toBeOnTheScreen();
 });

@@ -89,7 +89,16 @@ export function IssueInvoiceSheet({ trip, onIssued, onClose }: IssueInvoiceSheet
       title={issue.title}
       subtitle={trip.number}
       onClose={onClose}
-      footer={preview.data && <Button label={issue.confirm} isLoading={issuance.isPending} onPress={submit} />}
+      footer={
+        preview.data && (
+          <Button
+            label={issue.confirm}
+            isLoading={issuance.isPending}
+            isDisabled={preview.isFetching}
+            onPress={submit}
+          />
+        )
+      }
     >
       <QueryView query={preview} skeleton={<ListSkeleton shape="card" rowCount={2} />}>
         {(invoice) => (

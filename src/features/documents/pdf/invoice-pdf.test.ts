@@ -45,6 +45,12 @@ it('has no GST wording when the supplier had no GSTIN', () => {
   expect(text).not.toMatch(/GST|Tax invoice|SAC|supply/);
 });
 
+it('does not call a foreign tax ID a GSTIN', () => {
+  const foreign = buildInvoice({ customer: { ...invoice.customer, tax_id: 'FR40303265045' } });
+
+  expect(extractText(buildInvoicePdf(context, foreign))).toContain('Tax ID FR40303265045');
+});
+
 it('bills a cancellation fee as one line', () => {
   const cancelled = buildInvoice({ items: [], journey: { ...invoice.journey, cancelled: true } });
 
