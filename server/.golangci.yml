@@ -26,7 +26,7 @@ linters:
         # Imports point downwards: cmd, application, httpserver and jobs, the features, the foundation.
         foundation:
           files:
-            - "**/internal/{apierror,apijson,config,counter,database,feature,gst,httpapi,logging,model,pricing}/*.go"
+            - "**/internal/{apierror,apijson,config,counter,database,feature,gst,httpapi,logging,model,phone,pricing}/*.go"
             - "!$test"
           list-mode: lax
           allow:

@@ -17,6 +17,7 @@ const timestampLayout = "2006-01-02T15:04:05.000Z"
 // An error detail may quote invalid UTF-8 from the request; it is encoded as U+FFFD.
 var marshalOptions = json.JoinOptions(
 	jsontext.AllowInvalidUTF8(true),
+	json.Deterministic(true),
 	json.WithMarshalers(json.MarshalToFunc(marshalTimestamp)),
 )
 
@@ -29,7 +30,7 @@ var unmarshalOptions = json.JoinOptions(
 	json.WithUnmarshalers(json.UnmarshalFromFunc(unmarshalString)),
 )
 
-// Marshal encodes value, with timestamps in UTC and nil slices as [].
+// Marshal encodes value, with timestamps in UTC, map keys sorted and nil slices as [].
 func Marshal(value any) ([]byte, error) {
 	return json.Marshal(value, marshalOptions)
 }

@@ -33,7 +33,7 @@ type Sender struct {
 
 // Send delivers message over a new connection.
 func (s Sender) Send(ctx context.Context, message Message) error {
-	outgoing := gomail.NewMsg()
+	outgoing := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	if err := outgoing.From(s.Settings.From); err != nil {
 		return fmt.Errorf("set MAIL_FROM: %w", err)
 	}

@@ -35,9 +35,12 @@ func (s Service) CreateMember(ctx context.Context, actor model.Actor, request Cr
 
 func buildMember(actor model.Actor, request CreateMemberRequest) (model.Member, error) {
 	row := model.Member{
-		ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, Name: request.Name, Phone: request.Phone,
+		ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, Name: request.Name,
 		Role: request.Role, Status: model.MemberActive, CanDrive: request.CanDrive, LocationSharing: true,
 		LicenceNo: request.LicenceNo, LicenceExpiry: request.LicenceExpiry,
+	}
+	if err := applyPhone(&row.Phone, &request.Phone); err != nil {
+		return row, err
 	}
 	if request.Email == nil || *request.Email == "" {
 		if row.Role != model.RoleDriver {

@@ -180,3 +180,20 @@ func TestProfileCannotChangeRole(t *testing.T) {
 
 	driver.Patch("/me", testutil.Object{"role": "owner"}).RequireFieldError("role")
 }
+
+func TestPhoneIsNormalized(t *testing.T) {
+	owner := testutil.NewServer(t).CreateOwner()
+
+	actual := createMember(owner, testutil.Object{"name": "Ravi", "role": "driver", "phone": "\u202a+91\u00a0९८२९०–12345"})
+
+	assert.Equal(t, "+91 98290-12345", actual.Phone)
+}
+
+func TestInvalidPhoneIsNamed(t *testing.T) {
+	owner := testutil.NewServer(t).CreateOwner()
+	body := testutil.Object{"phone": "ask the office"}
+
+	owner.Patch("/me", body).RequireFieldError("phone")
+	owner.Patch(getMemberPath(owner.Member.ID), body).RequireFieldError("phone")
+	owner.Post("/members", testutil.Merge(body, testutil.Object{"name": "Ravi", "role": "driver"})).RequireFieldError("phone")
+}

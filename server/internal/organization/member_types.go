@@ -7,6 +7,7 @@ import (
 
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
+	"tourmile/server/internal/phone"
 )
 
 // Member is a member as the office, and the member themselves, see it.
@@ -83,4 +84,12 @@ type UpdateProfileRequest struct {
 	Name            *string `json:"name,omitempty" minLength:"1" maxLength:"120"`
 	Phone           *string `json:"phone,omitempty" maxLength:"30"`
 	LocationSharing *bool   `json:"location_sharing,omitempty" doc:"Whether sharing is on and permitted on the member's phone"`
+}
+
+// applyPhone overwrites target with the normalized number, if the request has the field.
+func applyPhone(target, number *string) (err error) {
+	if number != nil {
+		*target, err = phone.Normalize(*number)
+	}
+	return err
 }

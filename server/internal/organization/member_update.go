@@ -64,12 +64,14 @@ func applyMemberChanges(before model.Member, request UpdateMemberRequest) (model
 	// A promoted Driver keeps driving, and so keeps their trips, unless the request says otherwise.
 	after.CanDrive = canDrive(before)
 	httpapi.ApplyIfSet(&after.Name, request.Name)
-	httpapi.ApplyIfSet(&after.Phone, request.Phone)
 	httpapi.ApplyIfSet(&after.Role, request.Role)
 	httpapi.ApplyIfSet(&after.Status, request.Status)
 	httpapi.ApplyIfSet(&after.CanDrive, request.CanDrive)
 	request.LicenceNo.ApplyTo(&after.LicenceNo)
 	request.LicenceExpiry.ApplyTo(&after.LicenceExpiry)
+	if err := applyPhone(&after.Phone, request.Phone); err != nil {
+		return after, err
+	}
 
 	if request.Email != nil {
 		email, err := mail.NormalizeAddress(*request.Email)

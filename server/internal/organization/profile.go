@@ -20,8 +20,10 @@ func (s Service) UpdateProfile(ctx context.Context, actor model.Actor, request U
 		}
 		after := before
 		httpapi.ApplyIfSet(&after.Name, request.Name)
-		httpapi.ApplyIfSet(&after.Phone, request.Phone)
 		httpapi.ApplyIfSet(&after.LocationSharing, request.LocationSharing)
+		if err := applyPhone(&after.Phone, request.Phone); err != nil {
+			return Member{}, err
+		}
 		if err := updateMemberRow(tx, actor, before, after); err != nil {
 			return Member{}, err
 		}

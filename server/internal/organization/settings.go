@@ -77,11 +77,13 @@ func (s Service) UpdateSettings(ctx context.Context, actor model.Actor, request 
 func applySettings(tx *gorm.DB, row *model.Organization, request UpdateOrganizationRequest) (err error) {
 	httpapi.ApplyIfSet(&row.Name, request.Name)
 	httpapi.ApplyIfSet(&row.Address, request.Address)
-	httpapi.ApplyIfSet(&row.Phone, request.Phone)
 	httpapi.ApplyIfSet(&row.SACCode, request.SACCode)
 	httpapi.ApplyIfSet(&row.UPIAddress, request.UPIAddress)
 	httpapi.ApplyIfSet(&row.DefaultTaxPct, request.DefaultTaxPct)
 	httpapi.ApplyIfSet(&row.Terms, request.Terms)
+	if err := applyPhone(&row.Phone, request.Phone); err != nil {
+		return err
+	}
 	if request.Currency != nil {
 		if row.Currency, err = normalizeCurrency(*request.Currency); err != nil {
 			return err

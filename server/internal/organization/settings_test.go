@@ -46,7 +46,7 @@ func TestUpdateSettingsNamesInvalidField(t *testing.T) {
 	owner := testutil.NewServer(t).CreateOwner()
 
 	for field, value := range map[string]string{
-		"name": " ", "currency": "RUP", "timezone": "IST+5", "gstin": "22AAAAA0000A1Z5", "state_code": "40",
+		"name": " ", "phone": "call us", "currency": "RUP", "timezone": "IST+5", "gstin": "22AAAAA0000A1Z5", "state_code": "40",
 		"sac_code": "99A", "upi_address": "aravalli", "default_tax_pct": "100.01",
 	} {
 		owner.Patch("/organization", testutil.Object{field: value}).RequireFieldError(field)
