@@ -60,7 +60,7 @@ test('ends a trip with the last payment and the guest’s signature', async ({ o
   await expect(getSheet(page, 'Record payment')).toBeHidden();
   await sheet.getByLabel('End odometer (km)').fill('40310');
   await sheet.getByRole('button', { name: 'Guest’s signature' }).click();
-  const pad = sheet.getByRole('img');
+  const pad = sheet.getByRole('img', { name: /Sign/ });
   await pad.hover({ position: { x: 40, y: 40 } });
   await page.mouse.down();
   await pad.hover({ position: { x: 120, y: 90 } });

@@ -1,10 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { Entry, Trip } from '@/api/types';
 
 import { createFakeApi, type FakeApi } from './fake-api';
 import { installTripStore } from './fake-api/trip-store';
 import { renderApp } from './render-app';
+import { pressButton } from './user-actions';
 
 interface RenderTripOptions {
   api?: FakeApi;
@@ -30,19 +31,9 @@ export function renderDriverTrip(trip: Trip, options: RenderTripOptions = {}) {
   return renderTrip(trip, { api: createFakeApi({ role: 'driver' }), ...options });
 }
 
-/** Presses the control named `name`. Of several, the last is the one in the topmost sheet. */
-export async function pressControl(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  fireEvent.press(controls[controls.length - 1]!);
-}
-
-export async function fillField(label: string, value: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), value);
-}
-
 export async function chooseTripAction(label: string) {
-  await pressControl('Trip actions');
-  await pressControl(new RegExp(label));
+  await pressButton('Trip actions');
+  await pressButton(new RegExp(label));
 }
 
 export async function findEntryRow(title: string) {

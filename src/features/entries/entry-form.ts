@@ -36,10 +36,9 @@ export interface EntrySubmission {
 }
 
 function getDefaultAmount(type: AddedEntryType, trip: Trip): string {
-  const balance = Big(trip.balance_due);
-  if (type === 'payment' && balance.gt(0)) return balance.toFixed(2).replace(/\.00$/, '');
-  if (type === 'refund' && balance.lt(0)) return balance.neg().toFixed(2).replace(/\.00$/, '');
-  return '';
+  const settlingAmount = type === 'refund' ? Big(trip.balance_due).neg() : Big(trip.balance_due);
+  const isSettlement = type === 'payment' || type === 'refund';
+  return isSettlement && settlingAmount.gt(0) ? settlingAmount.toFixed(2).replace(/\.00$/, '') : '';
 }
 
 export function getDefaultEntryValues(type: AddedEntryType, trip: Trip, memberId: string): EntryFormValues {

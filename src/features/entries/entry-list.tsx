@@ -25,16 +25,15 @@ function flattenSections(sections: EntrySection[]): EntryListItem[] {
   ]);
 }
 
-function SectionHeading({ section }: { section: EntrySection }): ReactElement {
+function SectionHeading({ section, isProminent }: { section: EntrySection; isProminent: boolean }): ReactElement {
+  const textProps = isProminent ? ({ variant: 'rowTitle' } as const) : ({ variant: 'label', color: 'muted' } as const);
   return (
     <View className="gap-1 pb-2 pt-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="label" color="muted">
+        <Text role="heading" {...textProps}>
           {section.title}
         </Text>
-        <Text variant="label" color="muted">
-          {section.summary}
-        </Text>
+        <Text {...textProps}>{section.summary}</Text>
       </View>
       {section.entries.length === 0 && <Text color="muted">{section.emptyText}</Text>}
     </View>
@@ -44,7 +43,7 @@ function SectionHeading({ section }: { section: EntrySection }): ReactElement {
 interface EntryListProps {
   trip: Trip;
   sections: EntrySection[];
-  /** `timeline` joins the rows with a rail. `ledger` dates each row. */
+  /** `timeline` joins the rows with a rail. `ledger` dates each row and stresses the headings. */
   variant: 'timeline' | 'ledger';
   header?: ReactElement;
   footer?: ReactElement;
@@ -71,7 +70,7 @@ export function EntryList({
 
   const renderItem = ({ item }: { item: EntryListItem }): ReactElement =>
     item.kind === 'heading' ? (
-      <SectionHeading section={item.section} />
+      <SectionHeading section={item.section} isProminent={variant === 'ledger'} />
     ) : (
       <EntryRow
         entry={item.entry}

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildStartedTrip, buildTrip } from '@test/builders';
 import { setOnline } from '@test/network';
-import { fillField, findEntryRow, pressControl, renderDriverTrip, renderTrip } from '@test/render-trip';
+import { findEntryRow, renderDriverTrip, renderTrip } from '@test/render-trip';
+import { fillField, pressButton } from '@test/user-actions';
 
 async function waitForEntry(store) {
   await waitFor(() => expect(store.entries).toHaveLength(1));
@@ -11,7 +12,7 @@ async function waitForEntry(store) {
 }
 
 async function fillExpense(amount) {
-  await pressControl('Add expense');
+  await pressButton('Add expense');
   await fillField('Amount (₹)', amount);
 }
 
@@ -20,17 +21,21 @@ describe('an expense', () => {
     const { api, store } = await renderDriverTrip(buildStartedTrip());
 
     await fillExpense('₹ 2,000');
-    await pressControl('Save expense');
+    await pressButton('Save expense');
 
-    expect(await waitForEntry(store)).toMatchObject({ category: 'fuel', amount: '2000', cash_member_id: api.member.id });
+    expect(await waitForEntry(store)).toMatchObject({
+      category: 'fuel',
+      amount: '2000',
+      cash_member_id: api.member.id,
+    });
   });
 
   it('leaves the driver’s cash alone when the company paid', async () => {
     const { api, store } = await renderDriverTrip(buildStartedTrip());
 
     await fillExpense('120');
-    await pressControl('Company', 'radio');
-    await pressControl('Save expense');
+    await pressButton('Company', 'radio');
+    await pressButton('Save expense');
 
     await waitForEntry(store);
     expect(api.getRequests('post', '/trips/{id}/entries')[0].body.cash_member_id).toBeNull();
@@ -40,7 +45,7 @@ describe('an expense', () => {
     const { store } = await renderDriverTrip(buildStartedTrip());
 
     await fillExpense('1,5');
-    await pressControl('Save expense');
+    await pressButton('Save expense');
 
     expect(await screen.findByText(/Check the commas/)).toBeOnTheScreen();
     expect(store.entries).toEqual([]);
@@ -51,7 +56,7 @@ describe('an expense', () => {
     setOnline(false);
 
     await fillExpense('2000');
-    await pressControl('Save expense');
+    await pressButton('Save expense');
 
     expect(await screen.findByText('Pending sync (1)')).toBeOnTheScreen();
     expect((await findEntryRow('−₹2,000')).getByRole('img')).toBeOnTheScreen();
@@ -64,7 +69,7 @@ describe('an expense', () => {
     const storeItem = setItem.getMockImplementation();
     setItem.mockRejectedValue(new Error('database or disk is full'));
 
-    await pressControl('Save expense');
+    await pressButton('Save expense');
 
     expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount (₹)')).toHaveDisplayValue('2000');
@@ -75,7 +80,7 @@ describe('an expense', () => {
     await renderDriverTrip(buildStartedTrip());
     await fillExpense('2000');
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -85,7 +90,7 @@ describe('a payment', () => {
   it('starts from the balance due', async () => {
     await renderDriverTrip(buildStartedTrip({ paid_amount: '1000.00', balance_due: '2150.00' }));
 
-    await pressControl('Record payment');
+    await pressButton('Record payment');
 
     expect(await screen.findByLabelText('Amount (₹)')).toHaveDisplayValue('2150');
   });
@@ -93,7 +98,7 @@ describe('a payment', () => {
   it('says when it exceeds the balance', async () => {
     await renderDriverTrip(buildStartedTrip());
 
-    await pressControl('Record payment');
+    await pressButton('Record payment');
     await fillField('Amount (₹)', '3200');
 
     expect(screen.getByText('₹50.00 more than is due, kept as credit')).toBeOnTheScreen();
@@ -103,19 +108,23 @@ describe('a payment', () => {
     const trip = buildTrip();
     const { store } = await renderTrip(trip);
 
-    await pressControl('Record payment');
-    await pressControl('Ramesh Yadav', 'radio');
-    await pressControl('Save payment');
+    await pressButton('Record payment');
+    await pressButton('Ramesh Yadav', 'radio');
+    await pressButton('Save payment');
 
-    expect(await waitForEntry(store)).toMatchObject({ type: 'payment', method: 'cash', cash_member_id: trip.driver_id });
+    expect(await waitForEntry(store)).toMatchObject({
+      type: 'payment',
+      method: 'cash',
+      cash_member_id: trip.driver_id,
+    });
   });
 });
 
 it('requires the place of a checkpoint', async () => {
   await renderDriverTrip(buildStartedTrip());
 
-  await pressControl('Add checkpoint');
-  await pressControl('Save checkpoint');
+  await pressButton('Add checkpoint');
+  await pressButton('Save checkpoint');
 
   expect(await screen.findByText('Enter the place')).toBeOnTheScreen();
 });
@@ -123,10 +132,10 @@ it('requires the place of a checkpoint', async () => {
 it('saves an odometer reading from the note sheet', async () => {
   const { store } = await renderDriverTrip(buildStartedTrip());
 
-  await pressControl('Add note');
-  await pressControl('Odometer', 'radio');
+  await pressButton('Add note');
+  await pressButton('Odometer', 'radio');
   await fillField('Odometer (km)', '40,215');
-  await pressControl('Save reading');
+  await pressButton('Save reading');
 
   expect(await waitForEntry(store)).toMatchObject({ type: 'odometer', odometer: 40_215 });
 });
@@ -134,9 +143,9 @@ it('saves an odometer reading from the note sheet', async () => {
 it('requires the photo of a photo entry', async () => {
   await renderDriverTrip(buildStartedTrip());
 
-  await pressControl('Add note');
-  await pressControl('Photo', 'radio');
-  await pressControl('Save photo');
+  await pressButton('Add note');
+  await pressButton('Photo', 'radio');
+  await pressButton('Save photo');
 
   expect(await screen.findByText('Take or choose a photo')).toBeOnTheScreen();
 });

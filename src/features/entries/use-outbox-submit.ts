@@ -1,6 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { showToast } from '@/components/ui/toast';
 
 interface OutboxSubmitOptions<Output> {
@@ -15,12 +15,12 @@ export function useOutboxSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   { enqueue, successMessage, onSuccess }: OutboxSubmitOptions<Output>,
 ): () => Promise<void> {
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   return form.handleSubmit(async (output) => {
     try {
       await enqueue(output);
     } catch (error) {
-      showToast('error', getErrorMessage(error));
+      showError(error);
       return;
     }
     showToast('success', successMessage);

@@ -4,7 +4,7 @@ import { buildTrip } from '@test/builders';
 import { createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { renderApp } from '@test/render-app';
-import { fillField, pressControl } from '@test/render-trip';
+import { fillField, pressButton } from '@test/user-actions';
 
 const DAY_MS = 86_400_000;
 
@@ -38,9 +38,9 @@ it('shows the vehicle and the amount to collect for the next trip', async () => 
 it('opens the trip once it is started from its card', async () => {
   await renderMyTrips({});
 
-  await pressControl('Start trip');
+  await pressButton('Start trip');
   await fillField('Start odometer (km)', '40010');
-  await pressControl('Start trip');
+  await pressButton('Start trip');
 
   expect(await screen.findByRole('button', { name: 'End trip' })).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ it('opens the trip once it is started from its card', async () => {
 it('leads from an empty day to the upcoming trips', async () => {
   await renderMyTrips({ number: 'T-0009', ...buildInterval(3) });
 
-  await pressControl('See upcoming trips');
+  await pressButton('See upcoming trips');
 
   expect(await screen.findByText(/T-0009/)).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ it('leads from an empty day to the upcoming trips', async () => {
 it('lists an earlier trip under Past', async () => {
   await renderMyTrips({ number: 'T-0003', status: 'closed', ...buildInterval(-3) });
 
-  await pressControl('Past', 'tab');
+  await pressButton('Past', 'tab');
 
   expect(await screen.findByText(/T-0003/)).toBeOnTheScreen();
 });

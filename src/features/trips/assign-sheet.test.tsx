@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildTrip } from '@test/builders';
 import { createApiError } from '@test/fake-api';
 import { buildDriverOption, buildVehicleOption, installAssignment } from '@test/fake-api/trips';
-import { chooseTripAction, pressControl, renderTrip } from '@test/render-trip';
+import { chooseTripAction, renderTrip } from '@test/render-trip';
+import { pressButton } from '@test/user-actions';
 
 const CONFLICT = {
   trip_id: 'other-trip',
@@ -15,7 +16,7 @@ const CONFLICT = {
 async function openAssignSheet(availability = {}) {
   const { api, store } = await renderTrip(buildTrip({ status: 'unassigned' }));
   installAssignment(api, store, availability);
-  await pressControl('Assign driver and vehicle');
+  await pressButton('Assign driver and vehicle');
   return { api, store };
 }
 
@@ -27,17 +28,25 @@ it('assigns the chosen driver with a free vehicle of the booked type', async () 
   ];
   const { store } = await openAssignSheet({ vehicles });
 
-  await pressControl(/Ramesh Yadav/, 'radio');
-  await pressControl('Assign');
+  await pressButton(/Ramesh Yadav/, 'radio');
+  await pressButton('Assign');
 
   expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
   expect(store.trips[0]).toMatchObject({ driver_id: 'driver-1', vehicle_id: 'free' });
 });
 
+it('does not assign the suggested vehicle before anything is chosen', async () => {
+  await openAssignSheet();
+
+  await screen.findByText('RJ 14 TA 4821');
+
+  expect(screen.getByRole('button', { name: 'Assign' })).toBeDisabled();
+});
+
 it('blocks a busy driver, naming the other trip and its times', async () => {
   await openAssignSheet({ drivers: [buildDriverOption({ conflict: CONFLICT })] });
 
-  await pressControl(/Ramesh Yadav/, 'radio');
+  await pressButton(/Ramesh Yadav/, 'radio');
 
   expect(screen.getByText(/Ramesh Yadav is already on T-0007, 2 Mar.*10:00 am – 6:00 pm/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Assign' })).toBeDisabled();
@@ -47,7 +56,7 @@ it('warns of an expiring licence without blocking', async () => {
   const warnings = [{ code: 'licence_expires', expiry_date: '2026-03-01' } as const];
   await openAssignSheet({ drivers: [buildDriverOption({ warnings })] });
 
-  await pressControl(/Ramesh Yadav/, 'radio');
+  await pressButton(/Ramesh Yadav/, 'radio');
 
   expect(screen.getByText('Licence valid only until 1 Mar 2026')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Assign' })).toBeEnabled();
@@ -55,7 +64,7 @@ it('warns of an expiring licence without blocking', async () => {
 
 it('shows a conflict that arose after the sheet opened', async () => {
   const { api, store } = await openAssignSheet();
-  await pressControl(/Ramesh Yadav/, 'radio');
+  await pressButton(/Ramesh Yadav/, 'radio');
   installAssignment(api, store, { drivers: [buildDriverOption({ conflict: CONFLICT })] });
   api.on('put', '/trips/{id}/assignment', () => {
     throw createApiError(409, 'assignment_conflict', {
@@ -63,7 +72,7 @@ it('shows a conflict that arose after the sheet opened', async () => {
     });
   });
 
-  await pressControl('Assign');
+  await pressButton('Assign');
 
   expect(await screen.findByText('Schedule conflict')).toBeOnTheScreen();
 });
@@ -73,8 +82,8 @@ it('returns the trip to unassigned when its driver is removed', async () => {
   installAssignment(api, store);
 
   await chooseTripAction('Change driver or vehicle');
-  await pressControl('No driver for now', 'radio');
-  await pressControl('Save');
+  await pressButton('No driver for now', 'radio');
+  await pressButton('Save');
 
   expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { useApiQuery } from '@/api/use-api-query';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { QueryView } from '@/components/query-view';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -85,7 +85,7 @@ interface AssignSheetProps {
 export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetProps): ReactElement {
   const text = useText();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { assign } = text.trips;
   const path = { id: trip.id };
   const availability = useApiQuery('/trips/{id}/availability', { path }, { staleTime: 0 });
@@ -105,7 +105,9 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
     options?.[kind].find((option) => option.id === selection[kind]);
   const selectedOptions = RESOURCE_KINDS.flatMap((kind) => findSelected(kind) ?? []);
   const isRemoving = RESOURCE_KINDS.some((kind) => trip[kind] && selection[kind] === null);
-  const canSubmit = selectedOptions.length > 0 || isRemoving;
+  // A suggested vehicle is never assigned on its own.
+  const hasChoice = Boolean(selection.driver ?? choices.vehicle ?? vehicleId);
+  const canSubmit = options !== undefined && (hasChoice || isRemoving);
 
   function selectOption(id: string | null): void {
     setChoices({ ...choices, [activeKind]: id });
@@ -120,7 +122,7 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
         onClose();
       },
       onError: (error) => {
-        showToast('error', getErrorMessage(error));
+        showError(error);
         void availability.refetch();
       },
     });

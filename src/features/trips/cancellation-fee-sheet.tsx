@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +9,7 @@ import { FormFigureField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
+import { toInputText } from '@/features/pricing/price-schema';
 import { useFormat } from '@/hooks/use-format';
 import { createDecimalSchema } from '@/lib/field-schemas';
 import { MAX_AMOUNT } from '@/lib/pricing';
@@ -28,7 +28,7 @@ export function CancellationFeeSheet({ trip, onClose }: { trip: Trip; onClose: (
   });
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { cancellation_fee: Big(trip.cancellation_fee).toFixed() },
+    defaultValues: { cancellation_fee: toInputText(trip.cancellation_fee) },
   });
   const typedFee = useWatch({ control: form.control, name: 'cancellation_fee' });
   const showSubmitError = useSubmitErrorHandler(form);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useState, type ReactElement } from 'react';
 
 import type { Trip } from '@/api/types';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
@@ -46,7 +46,7 @@ function SettlementPrompt({ trip }: { trip: Trip }): ReactElement {
 export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactElement {
   const { close, money, odometer } = useText().trips;
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [shouldShorten, setShouldShorten] = useState(true);
   const canShorten = hasEndedEarly(trip);
   const isUnpaid = Big(trip.balance_due).gt(0);
@@ -67,7 +67,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
           showToast('success', close.done);
           onClose();
         },
-        onError: (error) => showToast('error', getErrorMessage(error)),
+        onError: showError,
       },
     );
 

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildStartedTrip, buildTrip } from '@test/builders';
 import { buildCompletedTrip } from '@test/fake-api/trips';
 import { setOnline } from '@test/network';
-import { chooseTripAction, fillField, pressControl, renderDriverTrip, renderTrip } from '@test/render-trip';
+import { chooseTripAction, renderDriverTrip, renderTrip } from '@test/render-trip';
+import { fillField, pressButton } from '@test/user-actions';
 
 const PAID = { paid_amount: '3150.00', balance_due: '0.00' };
 
@@ -24,7 +25,7 @@ describe('Cancel trip', () => {
 
     await chooseTripAction('Cancel trip');
     await screen.findByText('Cancel T-0001?');
-    await pressControl('Cancel trip');
+    await pressButton('Cancel trip');
 
     expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
   });
@@ -33,10 +34,10 @@ describe('Cancel trip', () => {
     const { api } = await renderTrip(buildTrip({ paid_amount: '1000.00' }));
 
     await chooseTripAction('Cancel trip');
-    await pressControl('No-show', 'radio');
+    await pressButton('No-show', 'radio');
     await fillField('Cancellation fee (optional)', '300');
     expect(screen.getByText('₹700.00')).toBeOnTheScreen();
-    await pressControl('Cancel trip');
+    await pressButton('Cancel trip');
 
     const body = await waitForRequestBody(api, 'post', '/trips/{id}/status');
     expect(body).toMatchObject({ status: 'cancelled', text: 'No-show', cancellation_fee: '300' });
@@ -53,7 +54,7 @@ describe('Cancel trip', () => {
   it('is not offered during the trip', async () => {
     await renderTrip(buildStartedTrip());
 
-    await pressControl('Trip actions');
+    await pressButton('Trip actions');
 
     await screen.findByText('Edit trip');
     expect(screen.queryByText('Cancel trip')).toBeNull();
@@ -67,14 +68,14 @@ it('changes the fee of a cancelled trip', async () => {
 
   await chooseTripAction('Change cancellation fee');
   await fillField('Amount (₹)', '450');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await waitForRequestBody(api, 'patch', '/trips/{id}')).toEqual({ cancellation_fee: '450' });
 });
 
 describe('Close trip', () => {
   async function openCloseSheet() {
-    await pressControl('Close trip');
+    await pressButton('Close trip');
     await screen.findByText('Close T-0001?');
   }
 
@@ -82,7 +83,7 @@ describe('Close trip', () => {
     await renderTrip(buildCompletedTrip(PAID));
 
     await openCloseSheet();
-    await pressControl('Close trip');
+    await pressButton('Close trip');
 
     expect(await screen.findByText('This trip is closed')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
@@ -92,7 +93,7 @@ describe('Close trip', () => {
     const { api } = await renderTrip(buildCompletedTrip(PAID));
 
     await openCloseSheet();
-    await pressControl('Close trip');
+    await pressButton('Close trip');
 
     const body = await waitForRequestBody(api, 'post', '/trips/{id}/status');
     expect(body).toMatchObject({ shorten_end_at: true, confirm_write_off: false });
@@ -102,7 +103,7 @@ describe('Close trip', () => {
     const { api } = await renderTrip(buildCompletedTrip());
 
     await openCloseSheet();
-    await pressControl('Write off ₹3,150 and close');
+    await pressButton('Write off ₹3,150 and close');
 
     expect(await waitForRequestBody(api, 'post', '/trips/{id}/status')).toMatchObject({ confirm_write_off: true });
   });
@@ -112,7 +113,7 @@ describe('Close trip', () => {
     setOnline(false);
 
     await openCloseSheet();
-    await pressControl('Close trip');
+    await pressButton('Close trip');
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
@@ -120,8 +121,8 @@ describe('Close trip', () => {
   it('waits for a payment that is not yet sent', async () => {
     await renderTrip(buildCompletedTrip());
     setOnline(false);
-    await pressControl('Record payment');
-    await pressControl('Save payment');
+    await pressButton('Record payment');
+    await pressButton('Save payment');
     await screen.findByText('Pending sync (1)');
 
     await openCloseSheet();
@@ -137,9 +138,9 @@ it('corrects the end reading with a reason, showing the new distance', async () 
 
   await chooseTripAction('Correct odometer');
   await fillField('Correct reading (km)', '40310');
-  await pressControl('Typing mistake', 'radio');
+  await pressButton('Typing mistake', 'radio');
   expect(screen.getByText('300 km')).toBeOnTheScreen();
-  await pressControl('Save correction');
+  await pressButton('Save correction');
 
   const body = await waitForRequestBody(api, 'post', '/trips/{id}/odometer-corrections');
   expect(body).toMatchObject({ reading: 'end', odometer: 40_310, reason: 'Typing mistake' });

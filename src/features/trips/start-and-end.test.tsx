@@ -5,12 +5,13 @@ import { createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { setOnline } from '@test/network';
 import { renderApp } from '@test/render-app';
-import { fillField, pressControl, renderDriverTrip, renderTrip } from '@test/render-trip';
+import { renderDriverTrip, renderTrip } from '@test/render-trip';
+import { fillField, pressButton } from '@test/user-actions';
 
 async function submitReading(action: 'Start' | 'End', reading) {
-  await pressControl(`${action} trip`);
+  await pressButton(`${action} trip`);
   await fillField(`${action} odometer (km)`, reading);
-  await pressControl(`${action} trip`);
+  await pressButton(`${action} trip`);
 }
 
 describe('Start trip', () => {
@@ -35,7 +36,7 @@ describe('Start trip', () => {
   it('tells the office on whose behalf it acts', async () => {
     await renderTrip(buildTrip());
 
-    await pressControl('Start trip');
+    await pressButton('Start trip');
 
     expect(await screen.findByText(/On behalf of Ramesh Yadav/)).toBeOnTheScreen();
   });
@@ -46,7 +47,7 @@ describe('Start trip', () => {
     installTripStore(api, [buildStartedTrip({ driver_id: api.member.id }), nextTrip]);
     await renderApp(`/trips/${nextTrip.id}`, { api });
 
-    await pressControl('Start trip');
+    await pressButton('Start trip');
 
     expect(await screen.findByText('T-0001 is still in progress')).toBeOnTheScreen();
   });
@@ -56,7 +57,7 @@ describe('End trip', () => {
   it('shows the distance before saving', async () => {
     await renderDriverTrip(buildStartedTrip());
 
-    await pressControl('End trip');
+    await pressButton('End trip');
     await fillField('End odometer (km)', '40310');
 
     expect(screen.getByText('300 km')).toBeOnTheScreen();
@@ -72,13 +73,13 @@ describe('End trip', () => {
 
   it('records the last payment first and keeps the typed reading', async () => {
     const { store } = await renderDriverTrip(buildStartedTrip());
-    await pressControl('End trip');
+    await pressButton('End trip');
     await fillField('End odometer (km)', '40310');
 
-    await pressControl('Record payment');
-    await pressControl('Save payment');
+    await pressButton('Record payment');
+    await pressButton('Save payment');
     await waitFor(() => expect(screen.queryByText('₹3,150.00 to collect')).toBeNull());
-    await pressControl('End trip');
+    await pressButton('End trip');
 
     await waitFor(() => expect(store.trips[0]).toMatchObject({ end_odo: 40_310, balance_due: '0.00' }));
     expect(store.entries.map((entry) => entry.type)).toEqual(['payment', 'status']);

@@ -5,7 +5,8 @@ import { createApiError, createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { buildCompletedTrip } from '@test/fake-api/trips';
 import { renderApp } from '@test/render-app';
-import { findEntryRow, pressControl, renderTrip } from '@test/render-trip';
+import { findEntryRow, renderTrip } from '@test/render-trip';
+import { pressButton } from '@test/user-actions';
 
 // Jest lays nothing out, so every row would measure 0 high and fit on the screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -71,10 +72,10 @@ describe('voiding', () => {
   it('keeps the entry on the timeline with its reason', async () => {
     const { store } = await renderTrip(buildStartedTrip({ expense_amount: '1200.00' }), { entries: [toll] });
 
-    await pressControl(/Toll/);
-    await pressControl('Void entry');
-    await pressControl('Wrong amount', 'radio');
-    await pressControl('Void entry');
+    await pressButton(/Toll/);
+    await pressButton('Void entry');
+    await pressButton('Wrong amount', 'radio');
+    await pressButton('Void entry');
 
     await waitFor(() => expect(store.entries[0]?.voided).toBe(true));
     expect((await findEntryRow('Toll')).getByText(/Voided: Wrong amount/)).toBeOnTheScreen();
@@ -87,7 +88,7 @@ describe('voiding', () => {
     ];
     await renderTrip(buildTrip({ paid_amount: '300.00' }), { entries });
 
-    await pressControl(/Payment by UPI/);
+    await pressButton(/Payment by UPI/);
 
     expect(await screen.findByText(/Void the refund first/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Void entry' })).toBeDisabled();

@@ -42,7 +42,7 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
       sections={sections}
       variant="timeline"
       header={<TimelineNotices trip={trip} />}
-      empty={<EmptyState icon="timeline" title={timeline.empty} message={timeline.emptyMessage} />}
+      empty={<EmptyState icon="route" title={timeline.empty} message={timeline.emptyMessage} />}
       onRefresh={onRefresh}
     />
   );
