@@ -10,9 +10,10 @@ import { CustomerField } from '@/features/customers/customer-field';
 import { joinDetails } from '@/features/trips/join-details';
 import { hasNotStarted } from '@/features/trips/trip-rules';
 import { useRecordForm } from '@/hooks/use-record-form';
+import { pickChangedValues } from '@/lib/changed-values';
 import { useText } from '@/locales/use-text';
 
-import { createItinerarySchema, toItineraryValues, toRequestBody } from './itinerary-schema';
+import { createItinerarySchema, toItineraryValues } from './itinerary-schema';
 import { RouteFields } from './route-fields';
 import { useTripUpdate } from './use-trip-update';
 
@@ -21,6 +22,7 @@ export function EditTripForm({ trip }: { trip: Trip }): ReactElement {
   const { bookings } = text;
   const hasStarted = !hasNotStarted(trip);
   const { form, allowLeaving } = useRecordForm(createItinerarySchema(text), toItineraryValues(trip));
+  const { dirtyFields } = form.formState;
   const { updateTrip, isSaving } = useTripUpdate({
     tripId: trip.id,
     successMessage: bookings.saved,
@@ -28,8 +30,8 @@ export function EditTripForm({ trip }: { trip: Trip }): ReactElement {
     onError: useSubmitErrorHandler(form, { assignment_conflict: 'end_at', customer_archived: 'customer' }),
   });
   const submitForm = form.handleSubmit((values) => {
-    const { pickup, drop, end_at } = values;
-    updateTrip(hasStarted ? { pickup, drop, end_at } : toRequestBody(values));
+    const { customer, ...changes } = pickChangedValues(values, dirtyFields);
+    updateTrip({ ...changes, customer_id: customer?.id });
   });
 
   return (

@@ -32,11 +32,12 @@ export function RouteFields({ hasStarted = false }: { hasStarted?: boolean }): R
   const { bookings } = useText();
   const { control } = useFormContext<ItineraryValues>();
   const defaults = useBookingDefaults().data;
+  const placeProps = { control, placeholder: bookings.placeHint, suggestions: defaults?.recent_places };
 
   return (
     <Card className="gap-3">
-      <SuggestingField control={control} name="pickup" label={bookings.pickup} suggestions={defaults?.recent_places} />
-      <SuggestingField control={control} name="drop" label={bookings.drop} suggestions={defaults?.recent_places} />
+      <SuggestingField {...placeProps} name="pickup" label={bookings.pickup} />
+      <SuggestingField {...placeProps} name="drop" label={bookings.drop} />
       {!hasStarted && <StartField />}
       <FormDateField control={control} name="end_at" kind="dateTime" label={bookings.end} />
       {!hasStarted && (

@@ -35,6 +35,7 @@ export function TripFilterBar({ filters, onChange }: TripFilterBarProps): ReactE
   return (
     <ChipRow>
       {customerId && <CustomerChip customerId={customerId} onRemove={() => updateFilters({ customerId: undefined })} />}
+      <DateFilterChip filter={filters} onChange={updateFilters} />
       <FilterChip
         title={labels.status}
         icon="filter-list"
@@ -44,7 +45,6 @@ export function TripFilterBar({ filters, onChange }: TripFilterBarProps): ReactE
         valueLabel={statuses.length > 1 ? labels.statusCount(statuses.length) : undefined}
         onChange={(status) => updateFilters({ statuses: status && [status] })}
       />
-      <DateFilterChip filter={filters} onChange={updateFilters} />
       <FilterChip
         title={labels.driver}
         icon="person"

@@ -16,6 +16,7 @@ import { showToast } from '@/components/ui/toast';
 import { createGstinSchema, getGstinStateCode, usesGst } from '@/features/settings/gst';
 import { StateField } from '@/features/settings/state-field';
 import { useRecordForm } from '@/hooks/use-record-form';
+import { pickChangedValues } from '@/lib/changed-values';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useOrganization } from '@/session/use-session';
@@ -30,12 +31,13 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
   const { currency } = useOrganization();
   const { form, allowLeaving } = useRecordForm(createCustomerSchema(text, currency), toCustomerValues(customer));
   const { control } = form;
+  const { dirtyFields, isSubmitted } = form.formState;
   const phoneInput = useWatch({ control, name: 'phone' });
   const showSubmitError = useSubmitErrorHandler(form);
   const save = useApiMutation(
     (api, body: RequestBody<'post', '/customers'>, clientId) =>
       customer
-        ? api.patch('/customers/{id}', { path: { id: customer.id }, body })
+        ? api.patch('/customers/{id}', { path: { id: customer.id }, body: pickChangedValues(body, dirtyFields) })
         : api.post('/customers', { body: { ...body, client_id: clientId } }),
     { getUpdatedKey: ({ id }) => getQueryKey('/customers/{id}', { path: { id } }) },
   );
@@ -50,7 +52,9 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
     }),
   );
 
-  const fillStateFromGstin = (input: string): void => {
+  // A GSTIN starts with its state's code.
+  const changeTaxId = (input: string): void => {
+    form.setValue('tax_id', input, { shouldDirty: true, shouldValidate: isSubmitted });
     const gstin = usesGst(currency) && createGstinSchema(text).safeParse(input).data;
     if (gstin) form.setValue('state_code', getGstinStateCode(gstin), { shouldDirty: true });
   };
@@ -72,10 +76,7 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
         name="tax_id"
         label={usesGst(currency) ? customers.gstin : customers.taxId}
         kind="identifier"
-        onChangeText={(input) => {
-          form.setValue('tax_id', input, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-          fillStateFromGstin(input);
-        }}
+        onChangeText={changeTaxId}
       />
       <FormTextField {...optionalProps} name="address" label={customers.address} kind="multiline" />
       {usesGst(currency) && <StateField control={control} name="state_code" />}

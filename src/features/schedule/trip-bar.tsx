@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/features/trips/join-details';
 import { TRIP_STATUS_STYLES } from '@/features/trips/trip-status';
 import { useFormat } from '@/hooks/use-format';
+import { mergeClasses } from '@/lib/class-names';
 import { useText } from '@/locales/use-text';
 import { useColors } from '@/theme/use-colors';
 
 import { calculateBarLayout, MIN_BAR_WIDTH, type BoardDay } from './board-layout';
 
-const MIN_WIDTH_FOR_NUMBER = 76;
+const MIN_WIDTH_FOR_ONE_LINE = 80;
 const MIN_WIDTH_FOR_PLACE = 120;
 
 interface TripBarProps {
@@ -35,6 +36,7 @@ export function TripBar({ trip, day, scrollX }: TripBarProps): ReactElement {
     dayCount > 1
       ? schedule.multiDayBar(trip.number, trip.drop, dayNumber, dayCount)
       : joinDetails(trip.number, trip.drop);
+  const isNarrow = width < MIN_WIDTH_FOR_ONE_LINE;
   const labelStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: Math.min(Math.max(scrollX.get() - left, 0), width - MIN_BAR_WIDTH) }],
   }));
@@ -49,22 +51,23 @@ export function TripBar({ trip, day, scrollX }: TripBarProps): ReactElement {
         format.dateTime(trip.end_at),
       )}
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-      className="absolute inset-y-2.5 justify-center overflow-hidden rounded-[10px] border px-1.5 active:opacity-70"
+      className={mergeClasses(
+        'absolute inset-y-2.5 justify-center overflow-hidden rounded-[10px] border active:opacity-70',
+        !isNarrow && 'px-1.5',
+      )}
       style={{ left, width, borderColor: colors[tone], backgroundColor: colors[`${tone}-tint`] }}
     >
-      <Animated.View style={[{ flexDirection: 'row', alignItems: 'center', gap: 3 }, labelStyle]}>
+      <Animated.View style={[{ flexDirection: isNarrow ? 'column' : 'row', alignItems: 'center', gap: 3 }, labelStyle]}>
         <Icon name={icon} size={13} color={tone} />
-        {width >= MIN_WIDTH_FOR_NUMBER && (
-          <Text
-            variant="caption"
-            color={tone}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            className="shrink font-bold"
-          >
-            {width >= MIN_WIDTH_FOR_PLACE ? label : trip.number}
-          </Text>
-        )}
+        <Text
+          variant="caption"
+          color={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
+          className={mergeClasses('shrink font-bold', isNarrow && 'text-[11px] leading-[13px]')}
+        >
+          {width >= MIN_WIDTH_FOR_PLACE ? label : trip.number}
+        </Text>
       </Animated.View>
     </Pressable>
   );

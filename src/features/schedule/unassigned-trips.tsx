@@ -6,6 +6,7 @@ import type { Trip } from '@/api/types';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
@@ -42,14 +43,14 @@ export function UnassignedTrips({ trips, date, onAssign }: UnassignedTripsProps)
             icon={width < 360 ? undefined : 'person-search'}
             tone="warning"
             title={schedule.unassigned(trip.number)}
-            subtitle={joinDetails(
-              text.trips.interval(formatTime(trip.start_at), formatTime(trip.end_at)),
-              trip.vehicle_type,
-              common.passengers(trip.pax),
-            )}
+            subtitle={text.trips.interval(formatTime(trip.start_at), formatTime(trip.end_at))}
             trailing={false}
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-          />
+          >
+            <Text variant="caption" numberOfLines={1}>
+              {joinDetails(trip.vehicle_type, common.passengers(trip.pax), trip.pickup)}
+            </Text>
+          </Row>
         </View>
         <Button
           variant="link"

@@ -27,6 +27,7 @@ export const bookings = {
   editTrip: 'Edit trip',
   pickup: 'Pickup',
   drop: 'Drop',
+  placeHint: 'Address or landmark',
   start: 'Start',
   end: 'End',
   vehicleType: 'Vehicle type',
