@@ -45,7 +45,8 @@ export function CodeField({ label, value, error, onChange }: CodeFieldProps): Re
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}
-          onChangeText={(input) => onChange(extractCode(input))}
+          selection={{ start: value.length, end: value.length }}
+          onChangeText={(input) => onChange(extractCode(input, value))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, HIDDEN_INPUT_STYLE]}

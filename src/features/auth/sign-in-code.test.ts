@@ -9,7 +9,15 @@ describe('extractCode', () => {
     ['For the next 10 minutes your code is 481902.', '481902'],
     ['abc', ''],
   ])('reads %j as %j', (input, expected) => {
-    expect(extractCode(input)).toBe(expected);
+    expect(extractCode(input, '')).toBe(expected);
+  });
+
+  it('appends a typed digit', () => {
+    expect(extractCode('481', '48')).toBe('481');
+  });
+
+  it('replaces typed digits with a pasted code', () => {
+    expect(extractCode('48481902', '48')).toBe('481902');
   });
 });
 

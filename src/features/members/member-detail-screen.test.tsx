@@ -55,6 +55,19 @@ describe('the role', () => {
     expect(await screen.findByText('Admin · Active')).toBeOnTheScreen();
   });
 
+  it('removes access at once when an Owner changes their own', async () => {
+    const api = createFakeApi();
+    installMembers(api);
+    await renderApp(`/members/${api.member.id}`, { api });
+
+    await pressButton(/^Role/);
+    await pressButton(/^Admin/);
+    await pressButton('Change role');
+
+    expect(await screen.findByText('Role changed')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit details' })).toBeNull();
+  });
+
   it('stays when the last Owner steps down', async () => {
     const api = createFakeApi();
     installMembers(api);

@@ -36,13 +36,11 @@ export function useUpdateMember(memberId: string): MemberUpdate {
 
   return {
     isSaving: update.isPending,
-    updateMember: (changes, { successMessage, onSuccess, onError }) =>
-      update.mutate(changes, {
-        onSuccess: () => {
-          showToast('success', successMessage);
-          onSuccess?.();
-        },
-        onError: onError ?? showError,
-      }),
+    // A change to the member's own role unmounts the screen, after which the callbacks of `mutate` would not run.
+    updateMember: (changes, { successMessage, onSuccess, onError = showError }) =>
+      void update.mutateAsync(changes).then(() => {
+        showToast('success', successMessage);
+        onSuccess?.();
+      }, onError),
   };
 }

@@ -37,7 +37,7 @@ export const auth = {
     title: 'Create organization',
     subtitle: 'You will be its Owner',
     namePlaceholder: 'As your customers know it',
-    ownerName: 'Your name',
+    ownerName: 'Your name (optional)',
     ownerNameHint: 'Your team sees it on trips and in the activity log.',
     submit: 'Create',
     created: (name: string) => `${name} is ready`,

@@ -12,7 +12,7 @@ export const profile = {
   theme: 'Theme',
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   sync: 'Sync',
-  allSynced: 'Everything is sent',
+  allSynced: 'Everything is synced',
   unsentItems: (count: number): string => (count === 1 ? '1 item is not sent yet' : `${count} items are not sent yet`),
   account: 'Account',
   switchOrganization: {
@@ -40,7 +40,8 @@ export const profile = {
     outcomes: {
       leave: 'You leave it. Trips and money that you recorded stay in its books, without your name.',
       delete: 'Nobody else is active in it, so it is deleted with all its customers, trips, invoices and photos.',
-      blocked: 'You are its only Owner. Make another member an Owner first.',
+      blocked:
+        'You are its only Owner. Make another member an Owner first. To delete the organization too, deactivate all other members.',
     },
     unsentTitle: 'Not everything is sent',
     unsentMessage: 'What is pending on this phone would be lost.',
