@@ -2,14 +2,14 @@ import { fetchAllPages } from '@/api/pages';
 import type { Trip } from '@/api/types';
 import type { NewOutboxItem } from '@/outbox/outbox-item';
 
-import type { Account } from '../dev/api/accounts';
-import { waitUntil } from '../dev/backend/wait-until';
 import { generateTripActions, sumAmounts } from './faults/driver-actions';
 import { startFaultyProxy } from './faults/faulty-proxy';
 import { createRandom } from './faults/random';
 import { test } from './faults/restartable-server';
 import { createSimulatedPhone } from './faults/simulated-phone';
 import { addEntry, addHours, createScheduledTrip, createStartedTrip, createVehicle, expect } from './support';
+import type { Account } from '../dev/api/accounts';
+import { waitUntil } from '../dev/backend/wait-until';
 
 const SEED = 20_270_111;
 const DRIVER_COUNT = 20;

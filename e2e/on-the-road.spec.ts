@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test';
 import path from 'node:path';
+
+import type { Page } from '@playwright/test';
 
 import { fetchAllPages } from '@/api/pages';
 import type { Trip } from '@/api/types';
 
-import type { Account } from '../dev/api/accounts';
 import {
   addMember,
   changeStatus,
@@ -16,6 +16,7 @@ import {
   test,
 } from './support';
 import { ROOT_DIRECTORY } from './support/environment';
+import type { Account } from '../dev/api/accounts';
 
 const REALTIME_LIMIT_MS = 5000;
 

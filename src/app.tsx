@@ -48,7 +48,7 @@ function createAppServices(device: Device, server: ServerConnection): AppService
   const session = createSession({
     server,
     secureStorage: device.secureStorage,
-    onSignedOut: async () => {
+    onMemberLeft: async () => {
       await Promise.all([removePersistedCache(), stopTracking(device.location)]);
     },
   });

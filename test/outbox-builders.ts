@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Member, Trip } from '@/api/types';
 import type { EntryPayload, NewOutboxItem, OutboxAction, OutboxItem } from '@/outbox/outbox-item';

@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 
 import { App } from '@/app';
 import type { Device } from '@/device/types';
@@ -9,6 +8,7 @@ import { createLocationTask } from '@/tracking/location-task';
 
 import { camera, photoFiles, secureStorage, sharing } from './browser-adapters';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { BrowserSheetTextInput } from './browser-sheet-text-input';
 import { DrawnMapView } from './drawn-map-view';
 import { openPreviewControls, PreviewControls } from './preview-controls';
 import { getSetting } from './settings';
@@ -24,7 +24,7 @@ const device: Device = {
   sharing,
   openSettings: openPreviewControls,
   MapView: DrawnMapView,
-  SheetTextInput: TextInput,
+  SheetTextInput: BrowserSheetTextInput,
   DateTimePicker: BrowserDateTimePicker,
 };
 

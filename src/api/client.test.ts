@@ -74,7 +74,9 @@ it('reads the problem of a refused download', async () => {
 it('follows the cursor to the last page', async () => {
   const { api, client } = createClient();
   const [first, second] = [buildTrip(), buildTrip()];
-  api.on('get', '/trips', ({ query }) => (query.cursor ? createPage([second]) : { items: [first], next_cursor: 'next' }));
+  api.on('get', '/trips', ({ query }) =>
+    query.cursor ? createPage([second]) : { items: [first], next_cursor: 'next' },
+  );
 
   expect(await fetchAllPages(client, '/trips')).toEqual([first, second]);
 });

@@ -11,16 +11,16 @@ import { saveSession, type SessionResponse } from './session-storage';
 async function createPhone({ signedIn = true } = {}) {
   const api = createFakeApi({ role: 'driver' });
   const { secureStorage } = createFakeDevice();
-  const onSignedOut = jest.fn(async () => undefined);
+  const onMemberLeft = jest.fn(async () => undefined);
   if (signedIn) await saveSession(secureStorage, api.getSession());
 
   async function launchSession() {
     const server = { baseUrl: 'https://api.example.com', adapter: api.adapter };
-    const session = createSession({ server, secureStorage, onSignedOut });
+    const session = createSession({ server, secureStorage, onMemberLeft });
     await session.resume();
     return session;
   }
-  return { api, secureStorage, onSignedOut, launchSession };
+  return { api, secureStorage, onMemberLeft, launchSession };
 }
 
 it('opens the stored session without a connection', async () => {
@@ -61,13 +61,23 @@ it('opens the session on a later resume when the keychain could not be read', as
 });
 
 it('signs out when the API refuses the token', async () => {
-  const { api, onSignedOut, launchSession } = await createPhone();
+  const { api, onMemberLeft, launchSession } = await createPhone();
   api.on('post', '/auth/refresh', () => Promise.reject(createApiError(401, 'unauthenticated')));
 
   const session = await launchSession();
 
   expect(session.store.getState().status).toBe('signed_out');
-  await waitFor(() => expect(onSignedOut).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(onMemberLeft).toHaveBeenCalledTimes(1));
+});
+
+it('removes a deactivated member’s data when the refresh returns no organization', async () => {
+  const { api, onMemberLeft, launchSession } = await createPhone();
+  api.on('post', '/auth/refresh', () => ({ ...api.getSession(), member: undefined, organization: undefined }));
+
+  const session = await launchSession();
+
+  expect(session.store.getState().status).toBe('no_organization');
+  expect(onMemberLeft).toHaveBeenCalledTimes(1);
 });
 
 it('signs out without a connection, and stays signed out after a restart', async () => {

@@ -51,11 +51,11 @@ export interface Session {
 interface SessionOptions {
   server: Pick<ApiClientOptions, 'baseUrl' | 'adapter'>;
   secureStorage: SecureStorage;
-  /** Runs after a sign-out or a refused token, to remove what the next user must not see. */
-  onSignedOut: () => Promise<void>;
+  /** Runs after a sign-out, a refused token, a switch or a deactivation, to remove what was that member's alone. */
+  onMemberLeft: () => Promise<void>;
 }
 
-export function createSession({ server, secureStorage, onSignedOut }: SessionOptions): Session {
+export function createSession({ server, secureStorage, onMemberLeft }: SessionOptions): Session {
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   // Session requests run one at a time, so that a slow refresh cannot undo a later switch.
   const runSerially = createSerialQueue();
@@ -64,6 +64,11 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
   const api = createApiClient({ ...server, getToken: () => token, onUnauthorized });
   // A wrong code is also a 401, which must not end a session.
   const publicApi = createApiClient({ ...server, getToken: () => null });
+
+  function getMemberId(): string | null {
+    const state = store.getState();
+    return state.status === 'active' ? state.member.id : null;
+  }
 
   function setProfile(profile: Profile): void {
     const { member, organization } = profile;
@@ -87,8 +92,10 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
       await saveSession(secureStorage, response);
       if (signOutCount !== initialSignOutCount) return removeSession(secureStorage);
       const { token: newToken, ...profile } = response;
+      const previousMemberId = getMemberId();
       token = newToken;
       setProfile(profile);
+      if (previousMemberId !== null && previousMemberId !== getMemberId()) await onMemberLeft();
     });
   }
 
@@ -97,7 +104,7 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
     token = null;
     setSignedOut(null);
     await removeSession(secureStorage);
-    await onSignedOut();
+    await onMemberLeft();
   }
 
   function onUnauthorized(refusedToken: string): void {
@@ -128,8 +135,7 @@ export function createSession({ server, secureStorage, onSignedOut }: SessionOpt
   }
 
   function getToken(memberId: string | null): string | null {
-    const state = store.getState();
-    return (state.status === 'active' ? state.member.id : null) === memberId ? token : null;
+    return getMemberId() === memberId ? token : null;
   }
 
   const actions: SessionActions = {

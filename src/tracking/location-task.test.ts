@@ -22,7 +22,10 @@ async function createTrackedPhone() {
   const device = createFakeDevice();
   await saveSession(device.secureStorage, api.getSession());
   await startTracking(device.location, { memberId: api.member.id, tripId: trip.id }, { title: '', body: '' });
-  const handleFixes = createLocationTask({ server: { baseUrl: 'https://api.example.com', adapter: api.adapter }, device });
+  const handleFixes = createLocationTask({
+    server: { baseUrl: 'https://api.example.com', adapter: api.adapter },
+    device,
+  });
   return { api, trip, server, device, handleFixes };
 }
 

@@ -15,7 +15,10 @@ it.each([
   [199, false],
   [201, true],
 ])('after %i m in ten seconds, sending a ping is %s', (meters, expected) => {
-  const fix = buildFix({ lat: LAST_PING.lat + meters * DEGREES_PER_METER, timestampMs: LAST_PING.timestampMs + 10_000 });
+  const fix = buildFix({
+    lat: LAST_PING.lat + meters * DEGREES_PER_METER,
+    timestampMs: LAST_PING.timestampMs + 10_000,
+  });
 
   expect(shouldSendPing(LAST_PING, fix)).toBe(expected);
 });

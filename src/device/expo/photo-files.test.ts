@@ -5,7 +5,10 @@ import { photoFiles } from './photo-files';
 /** File sizes in bytes, by URI. */
 const mockFiles = new Map<string, number>();
 
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-file-system', () => {
   class Entry {
     uri: string;

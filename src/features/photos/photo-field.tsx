@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { confirmAction } from '@/components/ui/dialog';
 import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -35,7 +34,9 @@ export function PhotoField({ label, value, onChange, error, isCompact, getDraft 
 
   async function takePhoto(): Promise<PickedImage | null> {
     if (await camera.requestPermission()) return camera.takePhoto();
-    return (await confirmAction(photos.cameraDenied)) ? camera.pickFromGallery() : null;
+    // A dialog here would still be closing when iOS presents the gallery, and would take the gallery with it.
+    showToast('error', photos.cameraDenied);
+    return camera.pickFromGallery();
   }
 
   async function attachPhoto(pickImage: () => Promise<PickedImage | null>): Promise<void> {

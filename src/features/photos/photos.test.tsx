@@ -39,12 +39,12 @@ it('uploads a receipt with its expense', async () => {
 it('offers the gallery when the camera is denied', async () => {
   const driver = createDriver();
   driver.device.camera.requestPermission.mockResolvedValue(false);
+
   await openCameraFromExpense(driver);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose from gallery' }));
-
   expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
-  expect(driver.device.camera.takePhoto).not.toHaveBeenCalled();
+  expect(screen.getByText(/The camera is blocked/)).toBeOnTheScreen();
+  expect(driver.device.camera.pickFromGallery).toHaveBeenCalled();
 });
 
 it('reopens the form with its values and photo after the system kills the app behind the camera', async () => {

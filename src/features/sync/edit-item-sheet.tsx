@@ -8,7 +8,10 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { createDecimalSchema, createIntegerSchema, createTextSchema } from '@/lib/field-schemas';
+import { MAX_NOTE_LENGTH, MAX_PLACE_LENGTH } from '@/features/entries/entry-form';
+import { createOdometerSchema } from '@/features/trips/odometer-rules';
+import { createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
+import { MAX_AMOUNT } from '@/lib/pricing';
 import { useText } from '@/locales/use-text';
 import { getProblem, type EntryPayload, type OutboxItem } from '@/outbox/outbox-item';
 import type { EntryItem } from '@/outbox/overlay-timeline';
@@ -16,9 +19,10 @@ import { useOutbox } from '@/outbox/use-outbox';
 
 const KEYBOARDS = { odometer: 'number-pad', amount: 'decimal-pad', place: 'default', text: 'default' } as const;
 type FieldName = keyof typeof KEYBOARDS;
+type EditableValues = Partial<Pick<EntryPayload, FieldName>>;
 
 function listFields({ payload }: EntryItem): FieldName[] {
-  return (Object.keys(KEYBOARDS) as FieldName[]).filter((name) => name in payload);
+  return (Object.keys(KEYBOARDS) as FieldName[]).filter((name) => (payload as EditableValues)[name] !== undefined);
 }
 
 /** True if the member's input was at fault, and not the state of the trip. */
@@ -40,15 +44,15 @@ export function EditItemSheet({ item, reason, onClose }: EditItemSheetProps): Re
   const labels = text.sync.edit;
   const outbox = useOutbox();
   const fields = listFields(item);
-  const payload: Partial<Pick<EntryPayload, FieldName>> = item.payload;
+  const payload: EditableValues = item.payload;
 
   const { required } = labels;
   const schema = z
     .object({
-      odometer: createIntegerSchema(text, { required, max: 9_999_999, allowsZero: true }),
-      amount: createDecimalSchema(text, { required, max: 999_999_999.99 }),
-      place: createTextSchema(text, { required, maxLength: 200 }),
-      text: createTextSchema(text, { maxLength: 2000 }),
+      odometer: createOdometerSchema(text),
+      amount: createDecimalSchema(text, { required, max: MAX_AMOUNT }),
+      place: createTextSchema(text, { required, maxLength: MAX_PLACE_LENGTH }),
+      text: createTextSchema(text, { maxLength: MAX_NOTE_LENGTH }),
     })
     .partial();
   const form = useForm({
