@@ -27,10 +27,10 @@ export const common = {
   minutes: (count: number) => `${count} min`,
   hours: (count: number) => `${count} h`,
   days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
-  kilometres: (distance: string) => `${distance} km`,
+  kilometres: (distance: string) => `${distance}\u00A0km`,
   kilometreUnit: 'km',
-  passengers: (count: number): string => (count === 1 ? '1 passenger' : `${count} passengers`),
-  seats: (count: number): string => (count === 1 ? '1 seat' : `${count} seats`),
+  passengers: (count: number): string => (count === 1 ? '1\u00A0passenger' : `${count}\u00A0passengers`),
+  seats: (count: number): string => (count === 1 ? '1\u00A0seat' : `${count}\u00A0seats`),
   roles: { owner: 'Owner', admin: 'Admin', driver: 'Driver' },
   tabs: {
     Dashboard: 'Dashboard',
