@@ -1,8 +1,8 @@
 import type { Trip } from '@/api/types';
 
-import type { Account } from '../dev/api/accounts';
 import { addEntry, createCompletedTrip, createScheduledTrip, createStartedTrip, expect, test } from './support';
 import { chooseTripAction, getEntryRow, getSheet, openSheet, submitReading } from './support/trip-detail';
+import type { Account } from '../dev/api/accounts';
 
 function pollTrip(office: Account, trip: Trip) {
   return expect.poll(() => office.api.get('/trips/{id}', { path: { id: trip.id } }));

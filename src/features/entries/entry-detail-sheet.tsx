@@ -72,6 +72,9 @@ export function EntryDetailSheet({ trip, entry, onClose }: EntryDetailSheetProps
           />
         )}
       </Card>
+      {entry.status === 'completed' && trip.signature ? (
+        <Banner tone="success" icon="draw" title={text.trips.timeline.signed} />
+      ) : null}
       {isVoidBlocked && <Banner tone="warning" icon="info" title={sheet.refundsExceedPayments} />}
     </Sheet>
   );

@@ -18,7 +18,6 @@ import { BackdateField } from './backdate-field';
 import { EntryFields } from './entry-fields';
 import { createEntrySchema, getDefaultEntryValues } from './entry-form';
 import { canAddEntry, type AddedEntryType } from './entry-rules';
-import { ENTRY_TYPE_STYLES } from './entry-styles';
 import { applyDraft, type FormDraft } from './form-photo-field';
 import { useOutboxSubmit } from './use-outbox-submit';
 
@@ -55,7 +54,6 @@ export function EntrySheet({ trip, initialType, subtitle, draft, onClose }: Entr
   const typeOptions = NOTE_SHEET_TYPES.filter((value) => canAddEntry(value, trip, member)).map((value) => ({
     value,
     label: text.entries.types[value],
-    icon: ENTRY_TYPE_STYLES[value].icon,
   }));
   const changeType = (newType: AddedEntryType): void => {
     form.clearErrors();

@@ -23,7 +23,9 @@ export function DriverTripCard({ trip, children }: PropsWithChildren<{ trip: Tri
         className="gap-3 p-3.5 active:opacity-70"
       >
         <View className="flex-row items-center gap-2.5">
-          <IconTile name="directions-car" />
+          <View className="hidden min-[360px]:flex">
+            <IconTile name="directions-car" />
+          </View>
           <View className="flex-1">
             <Text variant="rowTitle" numberOfLines={2}>
               {trip.customer.name}

@@ -8,13 +8,7 @@ import { renderApp } from '@test/render-app';
 import { findEntryRow, renderTrip } from '@test/render-trip';
 import { pressButton } from '@test/user-actions';
 
-// Jest lays nothing out, so every row would measure 0 high and fit on the screen.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 480 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
-}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => jest.requireActual('@test/list-layout'));
 
 async function countMountedRows(entryCount) {
   const entries = Array.from({ length: entryCount }, (_, index) => buildEntry({ text: `Note ${index}` }));

@@ -13,6 +13,7 @@ import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useTrip } from '@/outbox/use-trip';
 import { useMember } from '@/session/use-session';
+import { ColorSchemeContext } from '@/theme/use-colors';
 
 import { joinDetails } from './join-details';
 import { MoneyTab } from './money-tab';
@@ -50,7 +51,10 @@ export function TripDetailScreen({ route, navigation }: ScreenPropsOf<'TripDetai
       subtitle={joinDetails(trip.customer.name, common.passengers(trip.pax))}
       actions={
         <>
-          <TripStatusBadge trip={trip} />
+          {/* The header band is dark in both themes, so the badge keeps its light tint. */}
+          <ColorSchemeContext value="light">
+            <TripStatusBadge trip={trip} />
+          </ColorSchemeContext>
           {hasAccess(member, 'office') && <TripMenu trip={trip} onOpenSheet={openSheet} />}
         </>
       }
