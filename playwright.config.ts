@@ -5,7 +5,7 @@ import { backend, findChromium, PREVIEW_PORT, PREVIEW_URL, ROOT_DIRECTORY } from
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: 'e2e/*.spec.ts',
+  testIgnore: 'e2e/screenshots/**',
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),

@@ -8,6 +8,7 @@ import {
   type Backend,
   DATABASE_URL,
   getApiUrl,
+  getInboxDirectory,
   prepareBackend,
   REDIS_URL,
   resetBackend,
@@ -38,9 +39,9 @@ function getPhoneApiUrl(): string {
   return process.env.EXPO_PUBLIC_API_URL ?? `http://${lanAddress ?? '127.0.0.1'}:${API_PORT}`;
 }
 
-function printMessage(message: MailMessage): void {
+function printSignInCode(message: MailMessage): void {
   const code = findSignInCode(message);
-  console.log(code ? `Sign-in code for ${message.to}: ${code}` : `Mail to ${message.to}: ${message.subject}`);
+  if (code) console.log(`Sign-in code for ${message.to}: ${code}`);
 }
 
 function printSummary(): void {
@@ -49,6 +50,8 @@ Tourmile is running. Ctrl-C stops it.
 
   Browser preview   http://localhost:${PREVIEW_PORT}
   API for phones    ${getPhoneApiUrl()}
+  Sent mail         ${getInboxDirectory(backend)}
+  Fresh demo data   npm run dev -- --reset (deletes the development database)
 
 Demo logins (the sign-in code appears here):
 
@@ -62,7 +65,7 @@ async function startDevelopment(): Promise<void> {
 
   let isSeeding = true;
   const serverCommand = await prepareBackend(backend, (message) => {
-    if (!isSeeding) printMessage(message);
+    if (!isSeeding) printSignInCode(message);
   });
   const { commands, result } = concurrently(
     [
@@ -89,7 +92,10 @@ async function startDevelopment(): Promise<void> {
 
   try {
     await waitUntilReady(backend);
-    if (!(await hasDemoData(backend))) await seedDemoData(backend);
+    if (!(await hasDemoData(backend))) {
+      console.log('Creating the demo organization…');
+      await seedDemoData(backend);
+    }
   } catch (error) {
     commands.forEach((command) => command.kill());
     throw error;
