@@ -39,6 +39,7 @@ CREATE TABLE members (
     CONSTRAINT members_email_key UNIQUE (email, org_id),
     CONSTRAINT members_user_key UNIQUE (user_id, org_id)
 );
+CREATE INDEX members_list_idx ON members (org_id, lower(coalesce(nullif(name, ''), email, '')), id);
 
 -- A row lock held until commit makes document numbers gapless, which a sequence cannot.
 CREATE TABLE counters (
@@ -105,7 +106,7 @@ CREATE TABLE saved_rates (
 CREATE INDEX saved_rates_list_idx ON saved_rates (org_id, lower(description), id);
 
 CREATE TABLE activity_logs (
-    id           bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    id           bigint GENERATED ALWAYS AS IDENTITY,
     org_id       uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
     -- Null for a scheduled job.
     actor_id     uuid,
@@ -118,9 +119,11 @@ CREATE TABLE activity_logs (
     -- Set only on a rejected driver action, which is logged once however often it is retried.
     client_id    uuid,
     at           timestamptz NOT NULL DEFAULT now(),
+    PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, actor_id) REFERENCES members (org_id, id)
 );
-CREATE INDEX activity_logs_list_idx ON activity_logs (org_id, id);
-CREATE INDEX activity_logs_actor_idx ON activity_logs (actor_id, id);
-CREATE INDEX activity_logs_trip_idx ON activity_logs (trip_id, id) WHERE trip_id IS NOT NULL;
+-- Most rows are creations, which the primary key finds soon enough.
+CREATE INDEX activity_logs_action_idx ON activity_logs (org_id, action, id) WHERE action <> 'create';
+CREATE INDEX activity_logs_actor_idx ON activity_logs (org_id, actor_id, id);
+CREATE INDEX activity_logs_trip_idx ON activity_logs (org_id, trip_id, id) WHERE trip_id IS NOT NULL;
 CREATE UNIQUE INDEX activity_logs_client_id_key ON activity_logs (org_id, client_id) WHERE client_id IS NOT NULL;

@@ -76,6 +76,7 @@ func TestSearchMatchesNameAndPhoneAsTyped(t *testing.T) {
 		"+91 90000 11111": {"Bharat 100%"},
 		"२२२३":            {"रमेश"},
 		"रमे":             {"रमेश"},
+		"VE":              {"asha Verma"},
 		"%":               {"Bharat 100%"},
 		"_":               {},
 	} {

@@ -12,6 +12,7 @@ import (
 	"tourmile/server/internal/feature"
 	"tourmile/server/internal/httpapi"
 	"tourmile/server/internal/model"
+	"tourmile/server/internal/phone"
 )
 
 // Service holds the customer rules.
@@ -31,14 +32,14 @@ type ListRequest struct {
 func (s Service) List(ctx context.Context, actor model.Actor, request ListRequest) (database.Page[Customer], error) {
 	query := s.DB.WithContext(ctx).Where("org_id = ? AND archived = ?", actor.OrgID, request.Archived)
 	if text := strings.TrimSpace(request.Query); text != "" {
-		matches := s.DB.Where("name ILIKE ?", database.BuildContainsPattern(text))
-		if digits := extractSubscriberDigits(text); digits != "" {
+		matches := s.DB.Where(database.BuildSearchCondition("name", text))
+		if digits := phone.ExtractSubscriberDigits(text); digits != "" {
 			matches = matches.Or("phone_digits LIKE ?", database.BuildContainsPattern(digits))
 		}
 		query = query.Where(matches)
 	}
 	if request.Phone != "" {
-		query = query.Where("right(phone_digits, 10) = ?", extractSubscriberDigits(request.Phone))
+		query = query.Where("right(phone_digits, 10) = ?", phone.ExtractSubscriberDigits(request.Phone))
 	}
 	page, err := database.FindPage(query, request.PageRequest, database.Order[model.Customer]{
 		Columns:    []string{"name", "id"},
@@ -65,7 +66,7 @@ func (s Service) Create(ctx context.Context, actor model.Actor, request CreateCu
 		Name: request.Name, Phone: request.Phone,
 	}
 	request.applyTo(&row)
-	if err := normalize(&row, actor.Currency); err != nil {
+	if err := normalizeFields(&row, actor.Currency); err != nil {
 		return Customer{}, false, err
 	}
 	stored, isCreated, err := database.CreateOnce(ctx, s.DB, actor.OrgID, request.ClientID, func(tx *gorm.DB) (model.Customer, error) {
@@ -93,7 +94,7 @@ func (s Service) Update(ctx context.Context, actor model.Actor, id uuid.UUID, re
 		httpapi.ApplyIfSet(&row.Phone, request.Phone)
 		httpapi.ApplyIfSet(&row.Archived, request.Archived)
 		request.applyTo(&row)
-		if err := normalize(&row, actor.Currency); err != nil {
+		if err := normalizeFields(&row, actor.Currency); err != nil {
 			return Customer{}, err
 		}
 		if err := database.UpdateRow(tx, &row); err != nil {

@@ -1,62 +1,22 @@
 package customer
 
 import (
-	"regexp"
-	"strings"
-	"unicode"
-
 	"tourmile/server/internal/apierror"
 	"tourmile/server/internal/gst"
 	"tourmile/server/internal/mail"
 	"tourmile/server/internal/model"
+	"tourmile/server/internal/phone"
 )
 
-const (
-	minPhoneDigitCount = 5
-	maxPhoneDigitCount = 15
-	// subscriberDigitCount is how many final digits identify a number whatever its country or trunk prefix.
-	subscriberDigitCount = 10
-	gstinLength          = 15
-)
+const gstinLength = 15
 
-var (
-	phonePattern    = regexp.MustCompile(`^[0-9+(). -]+$`)
-	nonDigitPattern = regexp.MustCompile(`[^0-9]`)
-)
-
-// normalizePhone maps Devanagari digits, and the spaces, dashes and direction marks of a pasted contact, to ASCII.
-func normalizePhone(phone string) string {
-	return strings.Map(func(character rune) rune {
-		switch {
-		case character >= '०' && character <= '९':
-			return '0' + character - '०'
-		case unicode.IsSpace(character):
-			return ' '
-		case unicode.Is(unicode.Dash, character):
-			return '-'
-		case unicode.Is(unicode.Cf, character):
-			return -1
-		}
-		return character
-	}, phone)
-}
-
-// extractSubscriberDigits returns the last digits of text, or "" if text is not written like a phone number.
-func extractSubscriberDigits(text string) string {
-	phone := normalizePhone(text)
-	if !phonePattern.MatchString(phone) {
-		return ""
+// normalizeFields validates a customer's fields and rewrites them in their stored form.
+func normalizeFields(row *model.Customer, currency string) (err error) {
+	if row.Phone, err = phone.Normalize(row.Phone); err != nil {
+		return err
 	}
-	digits := nonDigitPattern.ReplaceAllString(phone, "")
-	return digits[max(0, len(digits)-subscriberDigitCount):]
-}
-
-// normalize validates a customer's fields and rewrites them in their stored form.
-func normalize(row *model.Customer, currency string) error {
-	row.Phone = normalizePhone(row.Phone)
-	digitCount := len(nonDigitPattern.ReplaceAllString(row.Phone, ""))
-	if !phonePattern.MatchString(row.Phone) || digitCount < minPhoneDigitCount || digitCount > maxPhoneDigitCount {
-		return apierror.NewFieldProblem("phone", "must be a phone number of %d to %d digits", minPhoneDigitCount, maxPhoneDigitCount)
+	if row.Phone == "" {
+		return apierror.NewFieldProblem("phone", "is required")
 	}
 	if row.Email == nil || *row.Email == "" {
 		row.Email = nil

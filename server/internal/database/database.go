@@ -10,15 +10,11 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 
 	"tourmile/server/internal/config"
 )
 
-const (
-	connectTimeout     = 2 * time.Second
-	slowQueryThreshold = time.Second
-)
+const connectTimeout = 2 * time.Second
 
 // Open returns a connection pool without connecting. GORM fills CreatedAt and UpdatedAt from now.
 func Open(settings config.Database, now func() time.Time, log *slog.Logger) (*gorm.DB, error) {
@@ -28,8 +24,11 @@ func Open(settings config.Database, now func() time.Time, log *slog.Logger) (*go
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	// Compiling a plan or starting workers takes longer than this server's queries run.
+	connectionConfig.RuntimeParams["jit"] = "off"
+	connectionConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(settings.MaxConnections)
 	// With the default of 2 idle connections, most requests under load would open a new one.
 	pool.SetMaxIdleConns(settings.MaxConnections)
@@ -38,12 +37,7 @@ func Open(settings config.Database, now func() time.Time, log *slog.Logger) (*go
 		NowFunc:                now,
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
-		Logger: logger.NewSlogLogger(log, logger.Config{
-			LogLevel:                  logger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(log),
 	})
 }
 

@@ -2,8 +2,6 @@ package database
 
 import (
 	"context"
-	"database/sql/driver"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -50,22 +48,13 @@ func FindByIDs[Row any](
 		return rowsByID, nil
 	}
 	var rows []Row
-	if err := db.Where("org_id = ? AND id = ANY(?)", orgID, IDArray(ids)).Find(&rows).Error; err != nil {
+	if err := PlanPerCall(db).Where("org_id = ? AND id = ANY(?)", orgID, NewArray(ids)).Find(&rows).Error; err != nil {
 		return nil, err
 	}
 	for _, row := range rows {
 		rowsByID[getID(row)] = row
 	}
 	return rowsByID, nil
-}
-
-// IDArray binds ids as one array parameter. GORM would expand a slice into one parameter per element,
-// and each length would be another prepared statement.
-type IDArray []uuid.UUID
-
-// Value implements driver.Valuer.
-func (ids IDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
 }
 
 // UpdateRow writes every column of row, which the transaction has locked, and reads the stored values back.

@@ -52,7 +52,7 @@ func FindPage[Row any](query *gorm.DB, request PageRequest, order Order[Row]) (P
 
 	var rows []Row
 	// The extra row shows whether another page follows.
-	err := query.Order(strings.Join(columns, direction+", ") + direction).Limit(request.Limit + 1).Find(&rows).Error
+	err := PlanPerCall(query).Order(strings.Join(columns, direction+", ") + direction).Limit(request.Limit + 1).Find(&rows).Error
 	if err != nil || len(rows) <= request.Limit {
 		return Page[Row]{Items: rows}, err
 	}

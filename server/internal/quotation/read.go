@@ -44,7 +44,10 @@ type ListRequest struct {
 // List returns a page of quotations, newest first.
 func (s Service) List(ctx context.Context, actor model.Actor, request ListRequest) (database.Page[Quotation], error) {
 	db := s.DB.WithContext(ctx)
-	query := request.Apply(db, actor.OrgID)
+	query, err := request.Apply(db, actor.OrgID)
+	if err != nil {
+		return database.Page[Quotation]{}, err
+	}
 	if len(request.Statuses) > 0 {
 		query = query.Where(s.buildStatusCondition(actor, request.Statuses))
 	}
@@ -122,7 +125,7 @@ func (s Service) describeAll(db *gorm.DB, actor model.Actor, rows []model.Quotat
 // loadItems reads the line items of these quotations, in order, keyed by quotation id.
 func loadItems(db *gorm.DB, ids ...uuid.UUID) (map[uuid.UUID][]model.LineItem, error) {
 	var rows []model.QuoteItem
-	err := db.Where("quotation_id = ANY(?)", database.IDArray(ids)).Order("position").Find(&rows).Error
+	err := db.Where("quotation_id = ANY(?)", database.NewArray(ids)).Order("position").Find(&rows).Error
 	items := map[uuid.UUID][]model.LineItem{}
 	for _, row := range rows {
 		items[row.QuotationID] = append(items[row.QuotationID], row.LineItem)

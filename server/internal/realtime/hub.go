@@ -5,6 +5,7 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
+	"math"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -45,6 +46,9 @@ func NewHub(authenticate Authenticate, client *redis.Client, channel string, log
 	options.SetServeClient(false)
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetMaxHttpBufferSize(maxClientMessageBytes)
+	// Without this option the library builds a prepared frame, with its own buffers, for each recipient of an event.
+	// Nothing is compressed: ServeHTTP never negotiates the extension.
+	options.SetPerMessageDeflate(&types.PerMessageDeflate{Threshold: math.MaxInt})
 	// A socket is authenticated by a token and never by a cookie, so another origin gains nothing by opening one.
 	options.SetCors(&types.Cors{Origin: "*"})
 
@@ -59,6 +63,8 @@ func NewHub(authenticate Authenticate, client *redis.Client, channel string, log
 
 // ServeHTTP upgrades a request to a socket.
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	// A compressed message could inflate far past maxClientMessageBytes.
+	request.Header.Del("Sec-WebSocket-Extensions")
 	// The socket outlives the request, whose context fasthttp returns to a pool.
 	h.handler.ServeHTTP(writer, request.WithContext(context.Background()))
 }

@@ -4,7 +4,9 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
+	"strings"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -14,27 +16,24 @@ const (
 	// relayQueueLength bounds the deliveries that wait for Redis. Further ones are dropped.
 	relayQueueLength = 4096
 	maxBatchLength   = 256
+	// batchDelay lets a busy process send many deliveries per Redis message. Local sockets do not wait for it.
+	batchDelay = 5 * time.Millisecond
 )
 
 // relay exchanges deliveries with the other API processes over Redis pub/sub.
 type relay struct {
 	client  *redis.Client
 	channel string
-	origin  uuid.UUID
+	// origin prefixes each Redis message, so that a process skips its own without decoding them.
+	origin  string
 	queue   chan delivery
 	receive func(delivery)
 	log     *slog.Logger
 }
 
-// batch is one Redis message. Origin lets a process skip what it has already delivered itself.
-type batch struct {
-	Origin     uuid.UUID  `json:"origin"`
-	Deliveries []delivery `json:"deliveries"`
-}
-
 func newRelay(client *redis.Client, channel string, receive func(delivery), log *slog.Logger) *relay {
 	return &relay{
-		client: client, channel: channel, origin: uuid.New(),
+		client: client, channel: channel, origin: uuid.NewString(),
 		queue: make(chan delivery, relayQueueLength), receive: receive, log: log,
 	}
 }
@@ -60,6 +59,9 @@ func (r *relay) publishQueued(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case first := <-r.queue:
+			if len(r.queue) < maxBatchLength {
+				time.Sleep(batchDelay)
+			}
 			deliveries := []delivery{first}
 			for len(r.queue) > 0 && len(deliveries) < maxBatchLength {
 				deliveries = append(deliveries, <-r.queue)
@@ -72,11 +74,11 @@ func (r *relay) publishQueued(ctx context.Context) {
 }
 
 func (r *relay) publish(ctx context.Context, deliveries []delivery) error {
-	data, err := json.Marshal(batch{Origin: r.origin, Deliveries: deliveries})
+	data, err := json.Marshal(deliveries)
 	if err != nil {
 		return err
 	}
-	return r.client.Publish(ctx, r.channel, data).Err()
+	return r.client.Publish(ctx, r.channel, r.origin+" "+string(data)).Err()
 }
 
 // subscribe relies on the Redis client to reconnect and resubscribe after an outage.
@@ -84,15 +86,16 @@ func (r *relay) subscribe(ctx context.Context) {
 	subscription := r.client.Subscribe(ctx, r.channel)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 	for message := range subscription.Channel(redis.WithChannelSize(relayQueueLength)) {
-		var received batch
-		if err := json.Unmarshal([]byte(message.Payload), &received); err != nil {
+		origin, data, _ := strings.Cut(message.Payload, " ")
+		if origin == r.origin {
+			continue
+		}
+		var received []delivery
+		if err := json.Unmarshal([]byte(data), &received); err != nil {
 			r.log.ErrorContext(ctx, "decode relayed events", "error", err)
 			continue
 		}
-		if received.Origin == r.origin {
-			continue
-		}
-		for _, message := range received.Deliveries {
+		for _, message := range received {
 			r.receive(message)
 		}
 	}

@@ -10,7 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"tourmile/server/internal/apierror"
-	"tourmile/server/internal/apijson"
+	"tourmile/server/internal/database"
 	"tourmile/server/internal/feature"
 	"tourmile/server/internal/model"
 )
@@ -56,7 +56,7 @@ const addPingsQuery = `
 	), stored AS (
 		INSERT INTO location_pings (trip_id, driver_id, lat, lng, speed_kmh, recorded_at)
 		SELECT trip.id, trip.driver_id, ping.lat, ping.lng, ping.speed_kmh, ping.recorded_at
-		FROM trip, json_to_recordset(?::json) AS ping (lat float8, lng float8, speed_kmh float8, recorded_at timestamptz)
+		FROM trip, unnest(?::float8[], ?::float8[], ?::float8[], ?::timestamptz[]) AS ping (lat, lng, speed_kmh, recorded_at)
 		WHERE trip.driver_id = ? AND ping.recorded_at BETWEEN trip.started_at AND coalesce(trip.ended_at, 'infinity')
 		ORDER BY ping.recorded_at
 		ON CONFLICT DO NOTHING
@@ -73,9 +73,12 @@ const addPingsQuery = `
 
 // AddPings stores the usable pings of a batch from the trip's driver, and publishes the last position if it moved.
 func (s Service) AddPings(ctx context.Context, actor model.Actor, tripID uuid.UUID, pings []Ping) (PingReceipt, error) {
-	batch, err := apijson.Marshal(selectPlausiblePings(pings, s.Now()))
-	if err != nil {
-		return PingReceipt{}, err
+	pings = selectPlausiblePings(pings, s.Now())
+	lats, lngs := make([]float64, len(pings)), make([]float64, len(pings))
+	speeds, times := make([]*float64, len(pings)), make([]time.Time, len(pings))
+	for index, ping := range pings {
+		lats[index], lngs[index] = ping.Lat, ping.Lng
+		speeds[index], times[index] = ping.SpeedKmh, ping.RecordedAt.Truncate(time.Millisecond)
 	}
 
 	var (
@@ -84,8 +87,9 @@ func (s Service) AddPings(ctx context.Context, actor model.Actor, tripID uuid.UU
 		movedAt  *time.Time
 		location = TripLocation{TripID: tripID}
 	)
-	err = s.DB.WithContext(ctx).Raw(addPingsQuery, tripID, actor.OrgID, string(batch), actor.MemberID).Row().
-		Scan(&driverID, &receipt.TripStatus, &receipt.StoredCount, &location.Lat, &location.Lng, &location.SpeedKmh, &movedAt)
+	err := s.DB.WithContext(ctx).Raw(addPingsQuery, tripID, actor.OrgID,
+		database.NewArray(lats), database.NewArray(lngs), database.NewArray(speeds), database.NewArray(times), actor.MemberID,
+	).Row().Scan(&driverID, &receipt.TripStatus, &receipt.StoredCount, &location.Lat, &location.Lng, &location.SpeedKmh, &movedAt)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):
 		return PingReceipt{}, apierror.NotFound.New("trips has no row with id %s", tripID)

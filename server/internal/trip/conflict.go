@@ -63,7 +63,7 @@ func newTripConflict(other model.Trip) TripConflict {
 func selectOverlapping(db *gorm.DB, trip model.Trip) *gorm.DB {
 	return db.Select("id", "number", "start_at", "end_at", "driver_id", "vehicle_id").
 		Where("org_id = ? AND id <> ? AND status <> 'cancelled'", trip.OrgID, trip.ID).
-		Where("end_at >= ? AND start_at <= ?", trip.StartAt, trip.EndAt).
+		Where("end_at >= ? AND start_at BETWEEN ? AND ?", trip.StartAt, buildEarliestStart(trip.OrgID, trip.StartAt), trip.EndAt).
 		Order("start_at")
 }
 

@@ -2,9 +2,11 @@ package trip
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tourmile/server/internal/apierror"
 	"tourmile/server/internal/booking"
@@ -31,7 +33,11 @@ func (s Service) List(ctx context.Context, actor model.Actor, request ListReques
 		return database.Page[Trip]{}, apierror.NewFieldProblem("to", "must not be before from")
 	}
 	db := s.DB.WithContext(ctx)
-	query := s.applyView(applyFilters(db, actor, request), actor, request.View)
+	query, err := request.Apply(db, actor.OrgID)
+	if err != nil {
+		return database.Page[Trip]{}, err
+	}
+	query = s.applyView(applyFilters(query, actor, request), actor, request.View)
 	page, err := database.FindPage(query, request.PageRequest, database.Order[model.Trip]{
 		Columns:    []string{"start_at", "id"},
 		GetKey:     func(row model.Trip) []any { return []any{row.StartAt, row.ID} },
@@ -44,8 +50,7 @@ func (s Service) List(ctx context.Context, actor model.Actor, request ListReques
 	return database.Page[Trip]{Items: trips, NextCursor: page.NextCursor}, err
 }
 
-func applyFilters(db *gorm.DB, actor model.Actor, request ListRequest) *gorm.DB {
-	query := request.Apply(db, actor.OrgID)
+func applyFilters(query *gorm.DB, actor model.Actor, request ListRequest) *gorm.DB {
 	if !actor.IsOffice() {
 		query = query.Where("driver_id = ?", actor.MemberID)
 	}
@@ -59,7 +64,8 @@ func applyFilters(db *gorm.DB, actor model.Actor, request ListRequest) *gorm.DB 
 		query = query.Where("status IN ?", request.Statuses)
 	}
 	if request.From != "" {
-		query = query.Where("end_at >= ?", request.From.StartIn(actor.Location))
+		from := request.From.StartIn(actor.Location)
+		query = query.Where("end_at >= ? AND start_at >= ?", from, buildEarliestStart(actor.OrgID, from))
 	}
 	if request.To != "" {
 		query = query.Where("start_at < ?", request.To.EndIn(actor.Location))
@@ -73,7 +79,9 @@ func (s Service) applyView(query *gorm.DB, actor model.Actor, view string) *gorm
 	todayStart, todayEnd := today.StartIn(actor.Location), today.EndIn(actor.Location)
 	switch view {
 	case "today":
-		return query.Where(model.TripTodayCondition, todayStart, todayEnd)
+		return query.Where(model.TripTodayCondition, todayStart, todayEnd).Where(
+			"start_at >= least(?, (SELECT min(start_at) FROM trips WHERE org_id = ? AND status = 'in_progress'))",
+			buildEarliestStart(actor.OrgID, todayStart), actor.OrgID)
 	case "upcoming":
 		return query.Where(upcomingCondition, todayEnd)
 	case "past":
@@ -86,4 +94,10 @@ func (s Service) applyView(query *gorm.DB, actor model.Actor, view string) *gorm
 	default:
 		return query
 	}
+}
+
+// buildEarliestStart returns the earliest start_at that a trip can have if it lasts until instant. The bound changes
+// no result, and spares a scan in start_at order the organization's earlier history.
+func buildEarliestStart(orgID uuid.UUID, instant time.Time) clause.Expr {
+	return gorm.Expr("(SELECT ?::timestamptz - max(end_at - start_at) FROM trips WHERE org_id = ?)", instant, orgID)
 }

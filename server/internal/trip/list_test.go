@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/feature"
@@ -136,4 +137,22 @@ func TestPagingVisitsTripsWithEqualStartTimesOnce(t *testing.T) {
 	actual := append(listNumbers(owner, "limit=2&cursor="+*first.NextCursor), first.Items[0].Number, first.Items[1].Number)
 
 	assert.ElementsMatch(t, []string{"T-0001", "T-0002", "T-0003"}, actual)
+}
+
+func TestSearchFindsTripsWhenManyCustomersMatch(t *testing.T) {
+	owner := testutil.NewServer(t).CreateOwner()
+	require.NoError(t, owner.Server.DB.Exec(`INSERT INTO customers (org_id, name, phone, created_by)
+		SELECT ?, 'Lotus ' || index, '12345', ? FROM generate_series(1, 150) index`, owner.Organization.ID, owner.Member.ID).Error)
+	owner.CreateTrip()
+	owner.CreateTrip(object{"customer_id": owner.CreateCustomer(object{"name": "Hotel Amber"}).ID})
+
+	assert.Equal(t, []string{"T-0001"}, listNumbers(owner, "q=lotus"))
+}
+
+func TestDateFilterFindsALongTripThatStartedMonthsEarlier(t *testing.T) {
+	owner := testutil.NewServer(t).CreateOwner()
+	owner.CreateTrip(buildInterval(-3000, 1))
+
+	assert.Equal(t, []string{"T-0001"}, listNumbers(owner, "from=2027-03-10&to=2027-03-10"))
+	assert.Equal(t, []string{"T-0001"}, listNumbers(owner, "view=today"))
 }
