@@ -33,7 +33,7 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `expo export --platform web --output-dir dist dev/preview && expo serve dev/preview/dist --port ${PREVIEW_PORT}`,
+      command: `expo export --platform web --output-dir dist dev/preview && sirv dev/preview/dist --single --quiet --port ${PREVIEW_PORT}`,
       cwd: ROOT_DIRECTORY,
       port: PREVIEW_PORT,
       env: {

@@ -18,7 +18,9 @@ import { findSignInCode, type MailMessage } from './backend/inbox';
 import { DEMO_LOGINS } from './demo/operator';
 import { hasDemoData, seedDemoData } from './demo/seed';
 
-const { API_PORT = '4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const API_PORT = process.env.API_PORT ?? '4000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 const backend: Backend = {
   port: Number(API_PORT),

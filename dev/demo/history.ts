@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@/lib/time-zone';
 
-import { addEntry, addHours, changeStatus } from '../api/trips';
 import { ORGANIZATION } from './operator';
 import { getDateInDays, pickItem, type DemoOrganization } from './organization';
 import { ROUTES } from './routes';
 import { bookTrip, collectFare, driveTrip, endTrip, type PlannedTrip, type TripPlan } from './trip-steps';
+import { addEntry, addHours, changeStatus } from '../api/trips';
 
 const HISTORY_DAY_COUNT = 62;
 /** Today's trips reach this far back, so the history ends before it. */

@@ -1,11 +1,11 @@
 import type { Schemas } from '@/api/types';
 import { addDays, getLocalDate } from '@/lib/time-zone';
 
-import { createOwner, inviteAndSignIn, type Account } from '../api/accounts';
-import type { Backend } from '../backend/backend';
 import { CUSTOMERS } from './customers';
 import { ADMIN, BUSINESS_PROFILE, DRIVERS, ORGANIZATION, OWNER, VEHICLES } from './operator';
 import { buildSavedRates } from './prices';
+import { createOwner, inviteAndSignIn, type Account } from '../api/accounts';
+import type { Backend } from '../backend/backend';
 
 export interface DemoOrganization {
   owner: Account;

@@ -1,11 +1,11 @@
-import type { Backend } from '../backend/backend';
-import { executeSql } from '../backend/postgres';
 import { seedCashTransfers } from './cash';
 import { seedHistory } from './history';
 import { OWNER } from './operator';
 import { seedOrganization, type DemoOrganization } from './organization';
 import { seedQuotations } from './quotations';
 import { seedToday } from './today';
+import type { Backend } from '../backend/backend';
+import { executeSql } from '../backend/postgres';
 
 export async function hasDemoData(backend: Backend): Promise<boolean> {
   return (await executeSql(backend.databaseUrl, 'SELECT FROM members WHERE email = $1', [OWNER.email])) > 0;

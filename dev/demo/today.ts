@@ -1,10 +1,10 @@
 import { toInstant } from '@/lib/time-zone';
 
-import { addEntry, addHours } from '../api/trips';
 import { ORGANIZATION } from './operator';
 import { getDateInDays, pickItem, type DemoOrganization } from './organization';
 import { AGRA_ROUTE, AIRPORT_ROUTE, AMER_ROUTE, ROUTES, UDAIPUR_ROUTE, type Route } from './routes';
 import { bookTrip, buildBooking, collectFare, driveTrip, endTrip, type PlannedTrip, type TripPlan } from './trip-steps';
+import { addEntry, addHours } from '../api/trips';
 
 const QUARTER_HOUR_MS = 900_000;
 

@@ -1,12 +1,12 @@
 // The steps of a trip's life, from which the history and today's trips are composed.
 import type { RequestBody, Schemas, Trip } from '@/api/types';
 
-import type { Account } from '../api/accounts';
-import { addEntry, addHours, changeStatus, type EntryInput } from '../api/trips';
 import { BUSINESS_PROFILE } from './operator';
 import { pickItem, type DemoOrganization } from './organization';
 import { buildLineItems } from './prices';
 import type { Route } from './routes';
+import type { Account } from '../api/accounts';
+import { addEntry, addHours, changeStatus, type EntryInput } from '../api/trips';
 
 const FUEL_COST_PER_KM: Record<string, number> = { Sedan: 5, SUV: 7, Van: 9, Coach: 16 };
 const SIGNATURE =

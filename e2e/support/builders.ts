@@ -3,11 +3,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Member, RequestBody, Trip } from '@/api/types';
 
+import { backend } from './environment';
 import { inviteAndSignIn, signIn, type Account } from '../../dev/api/accounts';
 import { addHours, changeStatus } from '../../dev/api/trips';
 import { getInboxDirectory } from '../../dev/backend/backend';
 import { captureSignInCode, readMessages } from '../../dev/backend/inbox';
-import { backend } from './environment';
 
 type Overrides<Path extends '/customers' | '/vehicles' | '/quotations' | '/trips'> = Partial<RequestBody<'post', Path>>;
 

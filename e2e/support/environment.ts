@@ -4,7 +4,9 @@ import path from 'node:path';
 import { type Backend, DATABASE_URL, REDIS_URL } from '../../dev/backend/backend';
 import { replaceDatabaseName } from '../../dev/backend/postgres';
 
-const { E2E_API_PORT = '4010', E2E_PREVIEW_PORT = '4011', E2E_REDIS_DATABASE = '1' } = process.env;
+const E2E_API_PORT = process.env.E2E_API_PORT ?? '4010';
+const E2E_PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '4011';
+const E2E_REDIS_DATABASE = process.env.E2E_REDIS_DATABASE ?? '1';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const PREVIEW_PORT = Number(E2E_PREVIEW_PORT);

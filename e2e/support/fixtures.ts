@@ -1,9 +1,9 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { createOwner, type Account, type User } from '../../dev/api/accounts';
 import { addMember, createEmail } from './builders';
 import { backend } from './environment';
 import { buildStorageState } from './pages';
+import { createOwner, type Account, type User } from '../../dev/api/accounts';
 
 interface Fixtures {
   /** Meera Shah, the Owner of a new and empty organization: Aravalli Tours, INR, Asia/Kolkata. */
@@ -17,6 +17,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   owner: async ({}, provide) => {
     const person = { email: createEmail(), name: 'Meera Shah', phone: '+91 98290 41120' };
     await provide(

@@ -1,7 +1,7 @@
 import concurrently from 'concurrently';
 
-import { prepareBackend, resetBackend } from '../../dev/backend/backend';
 import { backend } from './environment';
+import { prepareBackend, resetBackend } from '../../dev/backend/backend';
 
 async function startEmptyBackend(): Promise<void> {
   await resetBackend(backend);

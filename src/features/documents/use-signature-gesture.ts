@@ -23,6 +23,7 @@ export function useSignatureGesture(value: string, onChange: (path: string) => v
     setDraftPath(path);
   }
 
+  /* eslint-disable react-hooks/refs -- the builder stores these callbacks and calls them on touch events */
   const gesture = Gesture.Pan()
     .withTestId('signature')
     .runOnJS(true)
@@ -35,6 +36,7 @@ export function useSignatureGesture(value: string, onChange: (path: string) => v
       onChange(latestPath.current);
       setDraftPath(null);
     });
+  /* eslint-enable react-hooks/refs */
 
   return { gesture, path: draftPath ?? value, onLayout: (event) => setPadWidth(event.nativeEvent.layout.width) };
 }

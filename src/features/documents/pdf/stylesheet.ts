@@ -1,5 +1,5 @@
-import { palettes } from '../../../../theme.config';
 import { html } from './html';
+import { palettes } from '../../../../theme.config';
 
 const colors = palettes.light;
 
