@@ -2,7 +2,8 @@ import type { LocationAdapter, LocationFix } from '@/device/types';
 
 import { getSetting, setSetting } from './settings';
 
-const JAIPUR_AIRPORT = { lat: 26.8289, lng: 75.8056 };
+/** Where the demo's live trip to Agra has reached, so that its trail continues without a jump. */
+const ORIGIN = { lat: 27.0468, lng: 76.9312 };
 const METERS_PER_DEGREE = 100_000;
 const FIX_INTERVAL_MS = 1000;
 /** Faster than any car, so that a trail appears within seconds. */
@@ -23,8 +24,8 @@ export function createSimulatedLocation(): SimulatedLocation {
   function getFix(): LocationFix {
     const degrees = Number(getSetting('driven-meters')) / METERS_PER_DEGREE;
     return {
-      lat: JAIPUR_AIRPORT.lat + degrees * 0.3 + Math.sin(degrees * 300) * 0.002,
-      lng: JAIPUR_AIRPORT.lng + degrees,
+      lat: ORIGIN.lat + degrees * 0.15 + Math.sin(degrees * 300) * 0.002,
+      lng: ORIGIN.lng + degrees,
       speedKmh: isDriving ? 60 : 0,
       timestampMs: Date.now(),
     };
