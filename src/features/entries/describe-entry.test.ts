@@ -21,7 +21,7 @@ it.each([
   ],
   [
     { type: 'status', status: 'in_progress', odometer: 0 },
-    { title: 'Trip started', detail: 'Odometer 0 km' },
+    { title: 'Trip started', detail: 'Odometer 0\u00A0km' },
   ],
   [
     { type: 'status', status: 'cancelled', amount: '300.00' },
@@ -37,7 +37,7 @@ it.each([
   ],
   [
     { type: 'odometer_correction', reading: 'end', previous_odometer: 41_310, odometer: 40_310 },
-    { title: 'End reading corrected', detail: 'From 41,310 km to 40,310 km' },
+    { title: 'End reading corrected', detail: 'From 41,310\u00A0km to 40,310\u00A0km' },
   ],
 ] as const)('describes %j', (entry, expected) => {
   expect(describeEntry(entry, text, format)).toMatchObject(expected);

@@ -39,7 +39,7 @@ it('starts a refund from the credit', () => {
 });
 
 it('refuses a checkpoint reading below the start', () => {
-  expect(parseEntry('checkpoint', { place: 'Dausa', odometer: '4021' }).message).toMatch('started at 40,010 km');
+  expect(parseEntry('checkpoint', { place: 'Dausa', odometer: '4021' }).message).toMatch('started at 40,010\u00A0km');
 });
 
 it('sends the time of a backdated entry', () => {

@@ -68,6 +68,7 @@ export function MoneyFields({ control, trip }: MoneyFieldsProps): ReactElement {
         name="amount"
         kind="decimal"
         label={form.amount(format.currencySymbol)}
+        prefix={format.currencySymbol}
         hint={hints[type]}
         autoFocus={typedAmount === ''}
       />

@@ -53,6 +53,7 @@ export function CancellationFeeSheet({ trip, onClose }: { trip: Trip; onClose: (
         name="cancellation_fee"
         kind="decimal"
         label={text.entries.form.amount(format.currencySymbol)}
+        prefix={format.currencySymbol}
         hint={cancel.feeHint}
         autoFocus
       />

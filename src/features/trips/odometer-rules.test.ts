@@ -28,8 +28,8 @@ it.each([
 });
 
 it.each([
-  ['start', '41311', 'The trip ended at 41,310 km. Enter that or less.'],
-  ['start', '4001', 'That makes the trip longer than 3,000 km. Check the reading.'],
+  ['start', '41311', 'The trip ended at 41,310\u00A0km. Enter that or less.'],
+  ['start', '4001', 'That makes the trip longer than 3,000\u00A0km. Check the reading.'],
   ['end', '41310', 'That is the reading already recorded'],
   ['end', '40310', undefined],
 ] as const)('checks a %s reading corrected to %s', (reading, input, expected) => {
