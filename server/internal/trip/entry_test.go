@@ -211,3 +211,24 @@ func TestVoidAddressesOnlyTheTripsOwnEntries(t *testing.T) {
 
 	f.owner.PostVoid(payment).RequireProblem(http.StatusNotFound, "not_found")
 }
+
+func TestVoidKeepsAPhotoThatArrivesWhileItRuns(t *testing.T) {
+	f := newFixture(t, model.TripInProgress)
+	expense := f.driver.AddEntry(f.tripID, testutil.BuildExpense("100"))
+	upload := f.DB.Begin()
+	defer upload.Rollback()
+	require.NoError(t, upload.Model(&model.TripEntry{ID: expense.ID}).Update("photo_key", "receipt").Error)
+
+	voided := make(chan *testutil.Response)
+	go func() { voided <- f.driver.PostVoid(expense) }()
+	testutil.WaitUntil(t, "the void waits for the upload", func() bool {
+		var waitingCount int64
+		require.NoError(t, f.DB.Table("pg_stat_activity").
+			Where("datname = current_database() AND wait_event_type = 'Lock'").Count(&waitingCount).Error)
+		return waitingCount > 0
+	})
+	require.NoError(t, upload.Commit().Error)
+
+	(<-voided).RequireStatus(http.StatusOK)
+	assert.Equal(t, new("receipt"), f.getLastEntry().PhotoKey)
+}

@@ -25,7 +25,8 @@ func (s Service) VoidEntry(ctx context.Context, actor model.Actor, tripID, clien
 		if err != nil {
 			return Entry{}, err
 		}
-		row, err := findEntry(tx.Where("trip_id = ?", tripID), actor.OrgID, clientID)
+		// A photo upload locks only the entry, so the lock on the trip does not exclude it.
+		row, err := findEntry(database.ForUpdate(tx).Where("trip_id = ?", tripID), actor.OrgID, clientID)
 		if err != nil {
 			return Entry{}, err
 		}
