@@ -20,7 +20,7 @@ import type { TripFilters } from './trip-filters';
 const VIEWS = ['list', 'schedule'] as const;
 
 export function TripsScreen({ route, navigation }: ScreenPropsOf<'Trips'>): ReactElement {
-  const { bookings } = useText();
+  const { bookings, schedule } = useText();
   const format = useFormat();
   const search = useSearch();
   const [filters, setFilters] = useState<TripFilters>({});
@@ -34,6 +34,9 @@ export function TripsScreen({ route, navigation }: ScreenPropsOf<'Trips'>): Reac
       title={bookings.trips}
       actions={
         <>
+          {isSchedule && date !== today && (
+            <IconButton variant="header" icon="today" label={schedule.goToToday} onPress={() => selectDate(today)} />
+          )}
           {isSchedule && <DatePickerButton date={date} onSelect={selectDate} />}
           <IconButton
             variant="accent"

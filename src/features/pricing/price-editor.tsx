@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -20,17 +20,17 @@ import { LineEditor } from './line-editor';
 import { LiveBreakdown } from './live-totals';
 import { MAX_LINE_COUNT, toInputText, type PriceValues } from './price-schema';
 
-/** The error of the lines as a whole. It has no input to focus, so it scrolls itself into view. */
+/** The error of the lines as a whole. It has no input to focus, so a submission scrolls it into view. */
 function ItemsError(): ReactElement | null {
   const { errors, submitCount } = useFormState<PriceValues>({ name: 'items' });
   const viewRef = useRef<View>(null);
   const scrollToField = useContext(ScrollToFieldContext);
   const message = errors.items?.root?.message ?? errors.items?.message;
-  const isOnlyError = Boolean(message) && Object.keys(errors).length === 1;
 
-  useEffect(() => {
-    if (isOnlyError && viewRef.current) scrollToField(viewRef.current);
-  }, [isOnlyError, submitCount, scrollToField]);
+  const scrollIfOnlyError = useEffectEvent(() => {
+    if (viewRef.current && Object.keys(errors).length === 1) scrollToField(viewRef.current);
+  });
+  useEffect(() => scrollIfOnlyError(), [submitCount]);
 
   if (!message) return null;
   return (

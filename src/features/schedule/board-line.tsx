@@ -22,12 +22,15 @@ export function BoardLine({ label, scrollX, children }: BoardLineProps): ReactEl
     zIndex: 1,
     backgroundColor: colors.surface,
     borderRightWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colors.border,
   };
   return (
-    <View className="flex-row border-b border-border">
+    <View className="flex-row">
       <Animated.View style={[labelStyle, pinnedStyle]}>{label}</Animated.View>
-      <View style={{ width: DAY_WIDTH }}>{children}</View>
+      <View className="border-b border-border" style={{ width: DAY_WIDTH }}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -20,12 +20,12 @@ export function DatePickerButton({ date, onSelect }: { date: string; onSelect: (
         role="button"
         aria-label={schedule.chooseDateFrom(month)}
         onPress={() => setIsOpen(true)}
-        className="h-11 flex-row items-center gap-1.5 rounded-full bg-white/15 px-3.5 active:opacity-60"
+        className="h-11 flex-row items-center rounded-full bg-white/15 pl-3.5 pr-1.5 active:opacity-60"
       >
-        <Icon name="calendar-month" size={18} color="on-header" />
         <Text variant="label" color="on-header" maxFontSizeMultiplier={1.2}>
           {month}
         </Text>
+        <Icon name="arrow-drop-down" color="on-header" />
       </Pressable>
       {isOpen && (
         <DateTimePicker

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
 import { addDays, parseDate } from '@/lib/time-zone';
+import { useText } from '@/locales/use-text';
 
 const DAYS_PER_PAGE = 7;
 const PAGES_EACH_SIDE = 8;
@@ -21,10 +22,9 @@ function DayButton({ date, isSelected, isToday, onPress }: DayButtonProps): Reac
   const format = useFormat();
   return (
     <Pressable
-      role="button"
+      role="radio"
       aria-label={format.weekdayDate(date)}
-      aria-current={isSelected ? 'date' : undefined}
-      accessibilityState={{ selected: isSelected }}
+      aria-checked={isSelected}
       onPress={onPress}
       className="flex-1 px-0.5 active:opacity-60"
     >
@@ -54,12 +54,18 @@ interface DayStripProps {
 
 /** Swipeable pages of seven days. Pages are counted from today, so the coming week is in view at first. */
 export function DayStrip({ today, date, onSelect }: DayStripProps): ReactElement {
+  const { schedule } = useText();
   const { width } = useWindowDimensions();
   const pageNumber = Math.floor(parseDate(date).diff(parseDate(today), 'day') / DAYS_PER_PAGE);
   const firstDate = addDays(today, pageNumber * DAYS_PER_PAGE);
 
   const renderPage = (pageOffset: number): ReactElement => (
-    <View className={mergeClasses('flex-row', width < 360 ? 'px-1.5' : 'px-3.5')} style={{ width }}>
+    <View
+      role="radiogroup"
+      aria-label={schedule.day}
+      className={mergeClasses('flex-row', width < 360 ? 'px-1.5' : 'px-3.5')}
+      style={{ width }}
+    >
       {Array.from({ length: DAYS_PER_PAGE }, (_, dayIndex) => {
         const day = addDays(firstDate, pageOffset * DAYS_PER_PAGE + dayIndex);
         return (

@@ -73,6 +73,14 @@ it('loads the day that is picked', async () => {
   await waitFor(() => expect(getLastQuery()).toMatchObject({ from: '2099-03-05', to: '2099-03-05' }));
 });
 
+it('returns to today with one tap', async () => {
+  const { api } = await renderSchedule(createScheduleApi());
+
+  await pressButton('Go to today');
+
+  expect(api.getRequests('get', '/trips').at(-1).query).toMatchObject({ view: 'today' });
+});
+
 it('assigns an unassigned trip in three taps', async () => {
   const trip = buildTrip({ ...INTERVAL, status: 'unassigned' });
   const [vehicle] = buildVehicles(1);

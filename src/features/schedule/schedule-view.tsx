@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
@@ -68,14 +68,14 @@ export function ScheduleView({ date }: { date: string }): ReactElement {
             {rows.length > 0 ? (
               <ScheduleBoard day={day} rows={rows} corner={resourceSwitch} onRefresh={query.refetch} />
             ) : (
-              <>
+              <ScrollView>
                 {resourceSwitch}
                 <EmptyState
                   icon={kind === 'vehicles' ? 'directions-car' : 'person'}
                   {...schedule.empty[kind]}
                   action={{ label: schedule.openFleet, onPress: () => navigation.navigate('Fleet', { tab: kind }) }}
                 />
-              </>
+              </ScrollView>
             )}
           </>
         )}

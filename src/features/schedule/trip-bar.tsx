@@ -31,7 +31,9 @@ export function TripBar({ trip, day, scrollX }: TripBarProps): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const { left, width, dayNumber, dayCount } = calculateBarLayout(trip, day);
-  const { tone, icon } = TRIP_STATUS_STYLES[trip.status];
+  const { icon, tone: statusTone } = TRIP_STATUS_STYLES[trip.status];
+  // Finished trips recede, so that what is still to drive stands out.
+  const tone = trip.status === 'completed' ? 'muted' : statusTone;
   const label =
     dayCount > 1
       ? schedule.multiDayBar(trip.number, trip.drop, dayNumber, dayCount)

@@ -1,7 +1,7 @@
 export const quotations = {
   title: 'Quotations',
   quotation: 'Quotation',
-  search: 'Search by number, customer or place',
+  search: 'Number, customer or place',
   filter: 'Status',
   open: 'Open',
   statuses: {

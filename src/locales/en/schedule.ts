@@ -1,4 +1,6 @@
 export const schedule = {
+  day: 'Day',
+  goToToday: 'Go to today',
   chooseDate: 'Go to date',
   chooseDateFrom: (month: string) => `Go to date: ${month}`,
   resources: { vehicles: 'Vehicles', drivers: 'Drivers' },
@@ -13,8 +15,8 @@ export const schedule = {
   assign: 'Assign',
   assignTrip: (number: string) => `Assign ${number}`,
   empty: {
-    vehicles: { title: 'No vehicles yet', message: 'Each vehicle gets a row here, with its trips of the day.' },
-    drivers: { title: 'No drivers yet', message: 'Each driver gets a row here, with their trips of the day.' },
+    vehicles: { title: 'No vehicles yet', message: 'Each vehicle’s trips of the day appear here.' },
+    drivers: { title: 'No drivers yet', message: 'Each driver’s trips of the day appear here.' },
   },
   openFleet: 'Open Fleet',
 };
