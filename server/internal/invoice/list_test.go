@@ -26,6 +26,15 @@ func TestListPagesNewestFirst(t *testing.T) {
 	assert.Equal(t, []string{"INV/26-27/00002", "INV/26-27/00001"}, listNumbers(owner, "?cursor="+*firstPage.NextCursor))
 }
 
+func TestListRowEqualsSummaryOfInvoice(t *testing.T) {
+	owner := newRegisteredOwner(t)
+	credited := issueCreditNote(owner, issueInvoice(owner, completeTrip(owner)).ID)
+
+	actual := testutil.ListItems[invoice.InvoiceSummary](owner, "/invoices")
+
+	assert.Equal(t, []invoice.InvoiceSummary{credited.InvoiceSummary}, actual)
+}
+
 func TestListFilters(t *testing.T) {
 	owner := newRegisteredOwner(t)
 	customerID := owner.CreateCustomer(testutil.Object{"name": "100% Travel"}).ID

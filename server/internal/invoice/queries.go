@@ -2,6 +2,7 @@ package invoice
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -9,6 +10,13 @@ import (
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
 	"tourmile/server/internal/trip"
+)
+
+const (
+	// searchExpression matches the index invoices_search_idx.
+	searchExpression = "(invoices.number || ' ' || invoices.trip_number || ' ' || invoices.customer_name)"
+	summaryColumns   = `invoices.id, invoices.number, issue_date, trip_id, trip_number, invoices.customer_id, customer_name,
+		invoices.total, credit_note_number, credit_note_date, credit_note_reason, invoices.created_at`
 )
 
 // ListRequest filters the list of invoices.
@@ -26,10 +34,9 @@ var newestFirst = database.Order[invoiceRow]{
 }
 
 func (s service) listInvoices(ctx context.Context, actor model.Actor, request ListRequest) (database.Page[InvoiceSummary], error) {
-	query := selectInvoices(s.DB.WithContext(ctx)).Where("invoices.org_id = ?", actor.OrgID)
-	if request.Query != "" {
-		query = query.Where("invoices.number || ' ' || invoices.trip_number || ' ' || invoices.customer_name ILIKE ?",
-			database.BuildContainsPattern(request.Query))
+	query := selectInvoices(s.DB.WithContext(ctx), summaryColumns).Where("invoices.org_id = ?", actor.OrgID)
+	if searchText := strings.TrimSpace(request.Query); searchText != "" {
+		query = query.Where(database.BuildSearchCondition(searchExpression, searchText))
 	}
 	if request.TripID != uuid.Nil {
 		query = query.Where("invoices.trip_id = ?", request.TripID)
@@ -55,12 +62,12 @@ func (s service) previewInvoice(ctx context.Context, actor model.Actor, tripID u
 }
 
 func findInvoice(db *gorm.DB, orgID, id uuid.UUID) (Invoice, error) {
-	row, err := database.FindByID[invoiceRow](selectInvoices(db), orgID, id)
+	row, err := database.FindByID[invoiceRow](selectInvoices(db, "invoices.*"), orgID, id)
 	return Invoice{InvoiceSummary: newSummary(row), InvoiceContent: newContent(row.Invoice)}, err
 }
 
-func selectInvoices(db *gorm.DB) *gorm.DB {
+func selectInvoices(db *gorm.DB, invoiceColumns string) *gorm.DB {
 	return db.Table("invoices").
-		Select("invoices.*, trips.paid_amount, trips.written_off_amount, trips.balance_due").
+		Select(invoiceColumns + ", trips.paid_amount, trips.written_off_amount, trips.balance_due").
 		Joins("JOIN trips ON trips.org_id = invoices.org_id AND trips.id = invoices.trip_id")
 }
