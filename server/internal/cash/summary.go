@@ -31,7 +31,7 @@ func (s Service) GetSummary(ctx context.Context, actor model.Actor) (CashSummary
 		Balance *model.Money
 	}
 	err := s.DB.WithContext(ctx).Table("members").
-		Select("members.*, cash_balances.balance").
+		Select("id, name, email, phone, role, status, can_drive, balance").
 		Joins("LEFT JOIN cash_balances ON cash_balances.member_id = members.id").
 		Where("members.org_id = ?", actor.OrgID).
 		Order("coalesce(cash_balances.balance, 0) DESC, lower(members.name), members.id").

@@ -6,10 +6,13 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tourmile/server/internal/invoice"
 	"tourmile/server/internal/model"
 	"tourmile/server/internal/testutil"
 )
@@ -65,6 +68,21 @@ func TestEntryExportListsTheMoneyBehindEarnings(t *testing.T) {
 	}, actual)
 }
 
+func TestInvoiceExportListsACreditNoteAsANegativeRowOnItsOwnDate(t *testing.T) {
+	owner := newOwner(t)
+	body := object{"client_id": uuid.New(), "trip_id": createCompletedTrip(owner, 0).ID}
+	issued := testutil.Decode[invoice.Invoice](owner.Post("/invoices", body), http.StatusCreated)
+	owner.Server.Clock.Advance(48 * time.Hour)
+	owner.Post("/invoices/"+issued.ID.String()+"/credit-note", object{"reason": "Wrong name"}).RequireStatus(http.StatusOK)
+
+	actual := exportColumns(owner, "invoices", "Date", "Type", "Against invoice", "Taxable value", "Total tax", "Total")
+
+	assert.Equal(t, [][]string{
+		{"2027-03-10", "Invoice", "", "3000.00", "150.00", "3150.00"},
+		{"2027-03-12", "Credit note", issued.Number, "-3000.00", "-150.00", "-3150.00"},
+	}, actual)
+}
+
 func TestExportKeepsTextAsTyped(t *testing.T) {
 	owner := newOwner(t)
 	expected := "राम \"R&D\", தமிழ் - 2"
@@ -88,7 +106,9 @@ func TestExportRunsNoTextAsAFormula(t *testing.T) {
 
 func TestExportExcludesOtherOrganizations(t *testing.T) {
 	other := newOwner(t)
-	other.AddEntry(createCompletedTrip(other, 0).ID, testutil.BuildPayment("100"))
+	completed := createCompletedTrip(other, 0)
+	other.AddEntry(completed.ID, testutil.BuildPayment("100"))
+	other.Post("/invoices", object{"client_id": uuid.New(), "trip_id": completed.ID}).RequireStatus(http.StatusCreated)
 	owner := other.Server.CreateOwner()
 
 	for _, kind := range []string{"trips", "entries", "invoices"} {

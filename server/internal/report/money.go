@@ -3,9 +3,9 @@ package report
 import (
 	"time"
 
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
+	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
 )
 
@@ -54,11 +54,7 @@ func sumByBucket(db *gorm.DB, actor model.Actor, period Period) ([]EarningsBucke
 		EarningsTotals
 	}
 	// The bounds come from Go's time zone database, as every other date does; PostgreSQL's copy may differ.
-	bounds := pgtype.Array[time.Time]{
-		Elements: startTimes,
-		Dims:     []pgtype.ArrayDimension{{Length: int32(len(startTimes)), LowerBound: 1}},
-		Valid:    true,
-	}
+	bounds := database.NewArray(startTimes)
 	err := selectMoneyEntries(db, actor, period).
 		Select("width_bucket(created_at, ?::timestamptz[]) - 1 AS bucket_index,"+totalsColumns, bounds).
 		Group("bucket_index").

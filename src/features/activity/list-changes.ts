@@ -22,7 +22,7 @@ const SUMMARY_FIELDS: Record<Activity['entity'], FieldName[]> = {
   trip: ['customer', 'start_at', 'driver', 'vehicle', 'agreed_amount'],
   entry: ['category', 'method', 'place', 'odometer', 'text', 'reason'],
   cash_transfer: ['note', 'reason'],
-  invoice: ['total', 'credit_note_number', 'credit_note_reason', 'reason'],
+  invoice: ['total', 'credit_note_number', 'reason'],
 };
 
 function listShownFields({ entity, action }: Activity, text: Catalog): FieldName[] {

@@ -64,6 +64,7 @@ export function TransferSheet({ type, memberId, memberName, balance, onClose }: 
         control={control}
         name="amount"
         kind="decimal"
+        prefix={format.currencySymbol}
         label={catalog.entries.form.amount(format.currencySymbol)}
         hint={describeBalance(format.money(newBalance.abs()))}
         autoFocus

@@ -67,14 +67,14 @@ export function DashboardScreen({ navigation }: ScreenPropsOf<'Dashboard'>): Rea
                 label={text.newQuotation}
                 icon="add"
                 onPress={() => navigation.navigate('QuotationForm')}
-                className="flex-1"
+                className="flex-1 gap-1.5 px-1"
               />
               <Button
                 label={text.newCustomer}
                 icon="person-add-alt"
                 variant="secondary"
                 onPress={() => navigation.navigate('CustomerForm')}
-                className="flex-1"
+                className="flex-1 gap-1.5 px-1"
               />
             </View>
             <FirstSteps progress={dashboard.first_steps} />

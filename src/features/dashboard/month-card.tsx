@@ -15,7 +15,7 @@ const MIN_BAR_HEIGHT = 4;
 function Sparkline({ days }: { days: Schemas['EarningsBucket'][] }): ReactElement {
   const maxRevenue = Math.max(1, ...days.map((day) => Number(day.revenue)));
   return (
-    <View aria-hidden className="max-w-24 flex-1 flex-row items-end justify-between gap-1">
+    <View aria-hidden className="h-11 max-w-24 flex-1 flex-row items-end justify-between gap-1">
       {days.map((day, index) => (
         <View
           key={day.from}

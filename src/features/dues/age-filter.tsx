@@ -29,12 +29,12 @@ export function AgeFilter({ ages, value, onChange }: AgeFilterProps): ReactEleme
           aria-checked={age === value}
           onPress={() => onChange(age === value ? undefined : age)}
           className={mergeClasses(
-            'min-w-[45%] grow rounded-2xl border px-3.5 py-2.5 active:opacity-70',
+            'grow basis-[45%] rounded-2xl border px-3 py-2.5 active:opacity-70',
             age === value ? 'border-primary bg-primary-tint' : 'border-border bg-surface',
           )}
         >
           <Text variant="caption">{text.ages[age]}</Text>
-          <Text variant="heading" color={trip_count > 0 ? AGE_TONES[age] : 'muted'}>
+          <Text variant="rowTitle" color={trip_count > 0 ? AGE_TONES[age] : 'muted'}>
             {format.shortMoney(amount)}
           </Text>
         </Pressable>

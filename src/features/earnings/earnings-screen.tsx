@@ -61,21 +61,19 @@ export function EarningsScreen(): ReactElement {
       headerContent={
         <View className="flex-row flex-wrap items-end justify-between">
           <HeaderFigure label={text.net} value={earnings.data && format.money(earnings.data.net)} />
-          <View className="ml-auto w-[88px] flex-row">
+          <View className="ml-auto flex-row gap-2">
             <IconButton
               icon="chevron-left"
               label={text.previousPeriod}
-              variant="headerPlain"
+              variant="header"
               onPress={() => setPeriod(shiftPeriod(period, -1))}
             />
-            {period.to < today && (
-              <IconButton
-                icon="chevron-right"
-                label={text.nextPeriod}
-                variant="headerPlain"
-                onPress={() => setPeriod(shiftPeriod(period, 1))}
-              />
-            )}
+            <IconButton
+              icon="chevron-right"
+              label={text.nextPeriod}
+              variant="header"
+              onPress={() => setPeriod(shiftPeriod(period, 1))}
+            />
           </View>
         </View>
       }

@@ -175,7 +175,6 @@ export const activity = {
     note: 'Note',
     created_at: 'Entered on the phone',
     credit_note_number: 'Credit note',
-    credit_note_reason: 'Reason',
     reason: 'Reason',
   },
 };

@@ -22,8 +22,8 @@ export const dashboard = {
     dueAt: (duration: string, place: string) => `Due ${duration} ago · ${place}`,
     overdueHint: 'Still in progress after their end time',
     unclosedTrip: (tripNumber: string) => `${tripNumber} is completed, not closed`,
-    unclosedTrips: (count: number) => `${count} completed trips to close`,
-    unclosedHint: 'Check the money, then close',
+    unclosedTrips: (count: number) => `${count} trips completed, not closed`,
+    unclosedHint: 'Close a trip once it is paid',
     dues: (amount: string) => `${amount} due from customers`,
     duesHint: 'See who owes what',
     rejected: (count: number): string =>
@@ -32,7 +32,7 @@ export const dashboard = {
     openQuotations: (count: number): string => (count === 1 ? '1 open quotation' : `${count} open quotations`),
     expiringQuotations: (count: number): string =>
       count === 1 ? '1 expires by tomorrow' : `${count} expire by tomorrow`,
-    acceptedQuotations: (count: number) => `${count} accepted, ready to book`,
+    acceptedQuotations: (count: number) => `${count} ready to book`,
     openQuotationsHint: 'Draft, sent or accepted',
   },
   documents: {
