@@ -71,7 +71,9 @@ CREATE TABLE customers (
 );
 CREATE INDEX customers_list_idx ON customers (org_id, archived, lower(name), id);
 CREATE INDEX customers_phone_idx ON customers (org_id, right(phone_digits, 10));
-CREATE INDEX customers_search_idx ON customers USING gin (name gin_trgm_ops, phone_digits gin_trgm_ops);
+-- Every search reads a GIN index's pending list, which may otherwise grow to 4 MB.
+CREATE INDEX customers_search_idx ON customers USING gin (name gin_trgm_ops, phone_digits gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE vehicles (
     id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -44,7 +44,8 @@ CREATE INDEX quotations_status_idx ON quotations (org_id, status, created_at, id
 CREATE INDEX quotations_customer_idx ON quotations (customer_id, created_at, id);
 CREATE INDEX quotations_trip_idx ON quotations (trip_id) WHERE trip_id IS NOT NULL;
 CREATE INDEX quotations_expiry_idx ON quotations (valid_until) WHERE status IN ('draft', 'sent');
-CREATE INDEX quotations_search_idx ON quotations USING gin ((number || ' ' || pickup || ' ' || "drop") gin_trgm_ops);
+CREATE INDEX quotations_search_idx ON quotations USING gin ((number || ' ' || pickup || ' ' || "drop") gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE quote_items (
     quotation_id uuid NOT NULL REFERENCES quotations ON DELETE CASCADE,
@@ -138,7 +139,8 @@ CREATE INDEX trips_vehicle_idx ON trips (vehicle_id, start_at, id);
 CREATE INDEX trips_ended_idx ON trips (org_id, ended_at) WHERE ended_at IS NOT NULL;
 CREATE INDEX trips_due_idx ON trips (org_id, start_at, id) INCLUDE (customer_id, balance_due, ended_at, cancelled_at)
     WHERE status IN ('completed', 'cancelled') AND balance_due > 0;
-CREATE INDEX trips_search_idx ON trips USING gin ((number || ' ' || pickup || ' ' || "drop") gin_trgm_ops);
+CREATE INDEX trips_search_idx ON trips USING gin ((number || ' ' || pickup || ' ' || "drop") gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256);
 
 ALTER TABLE quotations ADD CONSTRAINT quotations_trip_fkey FOREIGN KEY (org_id, trip_id) REFERENCES trips (org_id, id);
 
