@@ -3,7 +3,7 @@ import { signInOnPage } from '../support/sign-in';
 
 test.use({ timezoneId: 'Asia/Kolkata' });
 
-test('1. a first sign-in creates an organization, as its Owner, with a Dashboard of zeros', async ({ openPage }) => {
+test('1. First sign-in: a new user creates an organization and, as its Owner, sees zeros', async ({ openPage }) => {
   const page = await openPage(null, '/');
 
   await test.step('sign in with no membership', async () => {

@@ -1,6 +1,6 @@
 import { addMember, createScheduledTrip, expect, test } from '../support';
 
-test('10. a Driver sees "Not permitted" on Customers and on another driver’s trip', async ({
+test('10. Driver visibility: Customers and another driver’s trip are "Not permitted"', async ({
   owner,
   driver,
   openPage,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { usePagedList } from '@/api/use-paged-list';
@@ -9,9 +8,7 @@ import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
-import { SearchField } from '@/components/ui/search-field';
 import { useFormat } from '@/hooks/use-format';
-import { useSearch } from '@/hooks/use-search';
 import { useText } from '@/locales/use-text';
 
 import { DueDocumentBadges } from './due-document-badges';
@@ -36,10 +33,9 @@ function VehicleRow({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactElement 
   );
 }
 
-export function VehicleList({ onAdd }: { onAdd: () => void }): ReactElement {
+export function VehicleList({ searchQuery, onAdd }: { searchQuery?: string; onAdd: () => void }): ReactElement {
   const labels = useText().fleet.vehicles;
-  const { field: searchField, query: q } = useSearch();
-  const list = usePagedList('/vehicles', { query: { q } });
+  const list = usePagedList('/vehicles', { query: { q: searchQuery } });
 
   const emptyState = (
     <EmptyState
@@ -50,16 +46,11 @@ export function VehicleList({ onAdd }: { onAdd: () => void }): ReactElement {
     />
   );
   return (
-    <>
-      <View className="px-4 pt-3">
-        <SearchField label={labels.search} {...searchField} />
-      </View>
-      <QueryList
-        list={list}
-        getKey={(vehicle) => vehicle.id}
-        renderItem={(vehicle) => <VehicleRow vehicle={vehicle} />}
-        empty={q ? <NoMatchState /> : emptyState}
-      />
-    </>
+    <QueryList
+      list={list}
+      getKey={(vehicle) => vehicle.id}
+      renderItem={(vehicle) => <VehicleRow vehicle={vehicle} />}
+      empty={searchQuery ? <NoMatchState /> : emptyState}
+    />
   );
 }

@@ -34,10 +34,10 @@ export function MembersScreen({ navigation }: ScreenPropsOf<'Members'>): ReactEl
   return (
     <Screen
       title={members.title}
+      headerContent={<SearchField label={members.search} {...searchField} />}
       actions={<IconButton icon="add" variant="accent" label={members.add} onPress={addMember} />}
     >
-      <View className="gap-2 px-4 pt-3">
-        <SearchField label={members.search} {...searchField} />
+      <View className="px-4 pt-3">
         <ChipGroup
           layout="scroll"
           label={members.statusFilter}

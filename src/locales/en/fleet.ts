@@ -83,7 +83,7 @@ export const fleet = {
     willBeUnassigned: (count: number): string =>
       count === 1 ? '1 trip will need a new assignment' : `${count} trips will need a new assignment`,
     inProgress: 'A trip is in progress',
-    inProgressMessage: 'It stays in progress until the office ends it.',
+    inProgressMessage: 'It stays open until someone ends it.',
     route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   },
 };

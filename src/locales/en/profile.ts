@@ -24,7 +24,7 @@ export const profile = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'You need a connection and a new e-mailed code to sign in again.',
+    message: 'You need a connection and a new code to sign in again.',
     unsentTitle: (count: number): string =>
       count === 1 ? 'Sign out with 1 item not sent?' : `Sign out with ${count} items not sent?`,
     unsentMessage: 'The office will not see what is pending until you sign in again on this phone.',
