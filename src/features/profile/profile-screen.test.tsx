@@ -57,14 +57,19 @@ it('changes the theme', async () => {
   expect(usePreferences.getState().theme).toBe('dark');
 });
 
-it.each([
-  ['driver', 1],
-  ['admin', 0],
-])('shows the role %s %i location sharing switches', async (role, expectedCount) => {
-  await renderApp('/profile', { api: createFakeApi({ role }) });
-  await screen.findByText('Theme');
+describe('location sharing', () => {
+  it('is offered to a Driver', async () => {
+    await renderApp('/profile', { api });
 
-  expect(screen.queryAllByRole('switch')).toHaveLength(expectedCount);
+    expect(await screen.findByText('Share location')).toBeOnTheScreen();
+  });
+
+  it('is not offered to an Admin who does not drive', async () => {
+    await renderApp('/profile', { api: createFakeApi({ role: 'admin' }) });
+    await screen.findByText('Theme');
+
+    expect(screen.queryByText('Share location')).toBeNull();
+  });
 });
 
 describe('sign-out', () => {
