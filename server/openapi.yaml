@@ -108,6 +108,36 @@ components:
         - amount
         - trip_count
       type: object
+    AssignmentConflictParams:
+      additionalProperties: false
+      properties:
+        end_at:
+          format: date-time
+          type: string
+        name:
+          description: The driver's name or the vehicle's registration number.
+          type: string
+        resource:
+          enum:
+            - driver
+            - vehicle
+          type: string
+        start_at:
+          format: date-time
+          type: string
+        trip_id:
+          format: uuid
+          type: string
+        trip_number:
+          type: string
+      required:
+        - resource
+        - name
+        - trip_id
+        - trip_number
+        - start_at
+        - end_at
+      type: object
     AssignmentRequest:
       additionalProperties: false
       properties:
@@ -395,6 +425,15 @@ components:
       required:
         - category
         - amount
+      type: object
+    CodeLimitParams:
+      additionalProperties: false
+      properties:
+        retry_after_seconds:
+          format: int64
+          type: integer
+      required:
+        - retry_after_seconds
       type: object
     CodeRequest:
       additionalProperties: false
@@ -1423,6 +1462,158 @@ components:
         - vehicle_inactive
         - write_off_unconfirmed
       type: string
+    ErrorParams:
+      additionalProperties: false
+      properties:
+        assignment_conflict:
+          $ref: "#/components/schemas/AssignmentConflictParams"
+        client_id_in_use:
+          $ref: "#/components/schemas/NoParams"
+        code_expired:
+          $ref: "#/components/schemas/NoParams"
+        code_limit_reached:
+          $ref: "#/components/schemas/CodeLimitParams"
+        code_wrong:
+          $ref: "#/components/schemas/NoParams"
+        currency_locked:
+          $ref: "#/components/schemas/NoParams"
+        customer_archived:
+          $ref: "#/components/schemas/NoParams"
+        driver_unavailable:
+          $ref: "#/components/schemas/NoParams"
+        duplicate_member_email:
+          $ref: "#/components/schemas/NoParams"
+        duplicate_reg_no:
+          $ref: "#/components/schemas/NoParams"
+        email_undeliverable:
+          $ref: "#/components/schemas/NoParams"
+        entry_not_voidable:
+          $ref: "#/components/schemas/NoParams"
+        forbidden:
+          $ref: "#/components/schemas/NoParams"
+        gstin_state_mismatch:
+          $ref: "#/components/schemas/NoParams"
+        internal:
+          $ref: "#/components/schemas/NoParams"
+        invalid_organization_gstin:
+          $ref: "#/components/schemas/NoParams"
+        invalid_quotation_status:
+          $ref: "#/components/schemas/QuotationStatusParams"
+        invoice_exists:
+          $ref: "#/components/schemas/NoParams"
+        last_owner:
+          $ref: "#/components/schemas/LastOwnerParams"
+        malformed_request:
+          $ref: "#/components/schemas/NoParams"
+        member_already_joined:
+          $ref: "#/components/schemas/NoParams"
+        member_deactivated:
+          $ref: "#/components/schemas/NoParams"
+        member_not_joined:
+          $ref: "#/components/schemas/NoParams"
+        no_organization:
+          $ref: "#/components/schemas/NoParams"
+        no_pending_invitation:
+          $ref: "#/components/schemas/NoParams"
+        not_found:
+          $ref: "#/components/schemas/NoParams"
+        odometer_below_start:
+          $ref: "#/components/schemas/OdometerParams"
+        odometer_below_vehicle:
+          $ref: "#/components/schemas/OdometerParams"
+        odometer_too_high:
+          $ref: "#/components/schemas/OdometerParams"
+        other_trip_in_progress:
+          $ref: "#/components/schemas/OtherTripParams"
+        payment_refunded:
+          $ref: "#/components/schemas/PaidAmountParams"
+        quotation_unaccepted:
+          $ref: "#/components/schemas/NoParams"
+        rate_limited:
+          $ref: "#/components/schemas/NoParams"
+        refund_exceeds_paid:
+          $ref: "#/components/schemas/PaidAmountParams"
+        too_large:
+          $ref: "#/components/schemas/NoParams"
+        trip_cancelled:
+          $ref: "#/components/schemas/NoParams"
+        trip_closed:
+          $ref: "#/components/schemas/NoParams"
+        trip_ended:
+          $ref: "#/components/schemas/NoParams"
+        trip_in_progress:
+          $ref: "#/components/schemas/NoParams"
+        trip_invoiced:
+          $ref: "#/components/schemas/NoParams"
+        trip_not_billable:
+          $ref: "#/components/schemas/NoParams"
+        trip_not_started:
+          $ref: "#/components/schemas/NoParams"
+        trip_reassigned:
+          $ref: "#/components/schemas/NoParams"
+        trip_unassigned:
+          $ref: "#/components/schemas/NoParams"
+        unauthenticated:
+          $ref: "#/components/schemas/NoParams"
+        unavailable:
+          $ref: "#/components/schemas/NoParams"
+        validation_failed:
+          $ref: "#/components/schemas/NoParams"
+        vehicle_inactive:
+          $ref: "#/components/schemas/NoParams"
+        write_off_unconfirmed:
+          $ref: "#/components/schemas/WriteOffParams"
+      required:
+        - assignment_conflict
+        - client_id_in_use
+        - code_expired
+        - code_limit_reached
+        - code_wrong
+        - currency_locked
+        - customer_archived
+        - driver_unavailable
+        - duplicate_member_email
+        - duplicate_reg_no
+        - email_undeliverable
+        - entry_not_voidable
+        - forbidden
+        - gstin_state_mismatch
+        - internal
+        - invalid_organization_gstin
+        - invalid_quotation_status
+        - invoice_exists
+        - last_owner
+        - malformed_request
+        - member_already_joined
+        - member_deactivated
+        - member_not_joined
+        - no_organization
+        - no_pending_invitation
+        - not_found
+        - odometer_below_start
+        - odometer_below_vehicle
+        - odometer_too_high
+        - other_trip_in_progress
+        - payment_refunded
+        - quotation_unaccepted
+        - rate_limited
+        - refund_exceeds_paid
+        - too_large
+        - trip_cancelled
+        - trip_closed
+        - trip_ended
+        - trip_in_progress
+        - trip_invoiced
+        - trip_not_billable
+        - trip_not_started
+        - trip_reassigned
+        - trip_unassigned
+        - unauthenticated
+        - unavailable
+        - validation_failed
+        - vehicle_inactive
+        - write_off_unconfirmed
+      type: object
     ExpiringDocument:
       additionalProperties: false
       properties:
@@ -1811,6 +2002,14 @@ components:
         - written_off_amount
         - balance_due
       type: object
+    LastOwnerParams:
+      additionalProperties: false
+      properties:
+        organization_name:
+          type: string
+      required:
+        - organization_name
+      type: object
     LineItem:
       additionalProperties: false
       properties:
@@ -1925,6 +2124,9 @@ components:
         - member_id
         - role
       type: object
+    NoParams:
+      additionalProperties: false
+      type: object
     OdometerCorrectionRequest:
       additionalProperties: false
       properties:
@@ -1950,6 +2152,15 @@ components:
         - reading
         - odometer
         - reason
+      type: object
+    OdometerParams:
+      additionalProperties: false
+      properties:
+        limit_km:
+          format: int64
+          type: integer
+      required:
+        - limit_km
       type: object
     Organization:
       additionalProperties: false
@@ -2003,6 +2214,20 @@ components:
         - upi_address
         - default_tax_pct
         - terms
+      type: object
+    OtherTripParams:
+      additionalProperties: false
+      properties:
+        resource:
+          enum:
+            - driver
+            - vehicle
+          type: string
+        trip_number:
+          type: string
+      required:
+        - resource
+        - trip_number
       type: object
     PageActivity:
       additionalProperties: false
@@ -2195,6 +2420,16 @@ components:
       required:
         - items
         - next_cursor
+      type: object
+    PaidAmountParams:
+      additionalProperties: false
+      properties:
+        paid_amount:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - paid_amount
       type: object
     Photo:
       additionalProperties: false
@@ -2412,6 +2647,21 @@ components:
         - open_count
         - accepted_count
         - expiring_count
+      type: object
+    QuotationStatusParams:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - draft
+            - sent
+            - accepted
+            - rejected
+            - expired
+            - converted
+          type: string
+      required:
+        - status
       type: object
     QuotationStatusRequest:
       additionalProperties: false
@@ -2819,6 +3069,37 @@ components:
         - end_at
         - has_driver
       type: object
+    TripLocation:
+      additionalProperties: false
+      properties:
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          type: number
+        lng:
+          format: double
+          maximum: 180
+          minimum: -180
+          type: number
+        recorded_at:
+          format: date-time
+          type: string
+        speed_kmh:
+          description: Null or negative when unknown
+          format: double
+          type:
+            - number
+            - "null"
+        trip_id:
+          format: uuid
+          type: string
+      required:
+        - trip_id
+        - lat
+        - lng
+        - recorded_at
+      type: object
     TripPrice:
       additionalProperties: false
       properties:
@@ -2848,6 +3129,15 @@ components:
         - tax_pct
         - subtotal
         - total
+      type: object
+    TripRemoval:
+      additionalProperties: false
+      properties:
+        trip_id:
+          format: uuid
+          type: string
+      required:
+        - trip_id
       type: object
     TripStatusRequest:
       additionalProperties: false
@@ -3401,6 +3691,16 @@ components:
           type: string
       required:
         - reason
+      type: object
+    WriteOffParams:
+      additionalProperties: false
+      properties:
+        balance_due:
+          pattern: ^-?[0-9]{1,14}(\.[0-9]{1,2})?$
+          patternDescription: a decimal amount with at most two places
+          type: string
+      required:
+        - balance_due
       type: object
   securitySchemes:
     bearer:
@@ -5757,3 +6057,16 @@ paths:
         - bearer: []
       summary: Edit a vehicle
       x-access: office
+x-error-params:
+  $ref: "#/components/schemas/ErrorParams"
+x-events:
+  trip:entry:
+    $ref: "#/components/schemas/Entry"
+  trip:location:
+    $ref: "#/components/schemas/TripLocation"
+  trip:removed:
+    $ref: "#/components/schemas/TripRemoval"
+  trip:status:
+    $ref: "#/components/schemas/Trip"
+  trip:void:
+    $ref: "#/components/schemas/Entry"

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"tourmile/server/internal/database"
 )
 
 const memberNameSQL = "coalesce(nullif(name, ''), email)"
@@ -24,7 +26,7 @@ func addReferenceNames(db *gorm.DB, orgID uuid.UUID, items []Activity) error {
 		}
 	}
 	var records []struct{ ID, Name string }
-	err := db.Raw(`
+	err := database.PlanPerCall(db).Raw(`
 		SELECT id, `+memberNameSQL+` AS name FROM members WHERE org_id = @org AND id IN @ids
 		UNION ALL SELECT id, reg_no FROM vehicles WHERE org_id = @org AND id IN @ids
 		UNION ALL SELECT id, name FROM customers WHERE org_id = @org AND id IN @ids`,

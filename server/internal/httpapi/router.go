@@ -45,8 +45,9 @@ func NewRouter(app *fiber.App, authenticator Authenticator, log *slog.Logger) *R
 	format := huma.Format{Marshal: apijson.Write, Unmarshal: apijson.Unmarshal}
 	api := humafiber.New(app, huma.Config{
 		OpenAPI: &huma.OpenAPI{
-			OpenAPI: "3.1.0",
-			Info:    &huma.Info{Title: "Tourmile API", Version: "1.0.0"},
+			OpenAPI:    "3.1.0",
+			Info:       &huma.Info{Title: "Tourmile API", Version: "1.0.0"},
+			Extensions: map[string]any{},
 			Components: &huma.Components{
 				Schemas: huma.NewMapRegistry(schemaPrefix, huma.DefaultSchemaNamer),
 				SecuritySchemes: map[string]*huma.SecurityScheme{
@@ -57,7 +58,7 @@ func NewRouter(app *fiber.App, authenticator Authenticator, log *slog.Logger) *R
 		Formats:       map[string]huma.Format{fiber.MIMEApplicationJSON: format, "json": format},
 		DefaultFormat: fiber.MIMEApplicationJSON,
 	})
-	describeErrors(api.OpenAPI().Components.Schemas)
+	describeErrors(api.OpenAPI())
 	return &Router{app: app, api: api, authenticator: authenticator, log: log}
 }
 

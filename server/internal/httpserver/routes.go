@@ -22,7 +22,13 @@ import (
 
 func registerRoutes(router *httpapi.Router, options Options) {
 	deps := options.Dependencies
-	router.DescribeType(reflect.TypeFor[feature.TripRemoval]())
+	router.DescribeEvents(map[string]reflect.Type{
+		string(feature.EventTripStatus):   reflect.TypeFor[trip.Trip](),
+		string(feature.EventTripEntry):    reflect.TypeFor[trip.Entry](),
+		string(feature.EventTripVoid):     reflect.TypeFor[trip.Entry](),
+		string(feature.EventTripLocation): reflect.TypeFor[tracking.TripLocation](),
+		string(feature.EventTripRemoved):  reflect.TypeFor[feature.TripRemoval](),
+	})
 	registerHealthRoutes(router, deps.DB)
 	auth.RegisterRoutes(router, options.NewAuthService())
 	organization.RegisterRoutes(router, deps)

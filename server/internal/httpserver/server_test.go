@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tourmile/server/internal/config"
+	"tourmile/server/internal/httpserver"
 	"tourmile/server/internal/testutil"
 )
 
@@ -63,5 +64,16 @@ func TestCORSAllowsOnlyConfiguredOrigins(t *testing.T) {
 		response := client.SendBytes(http.MethodGet, "/me", http.Header{"Origin": {origin}}, nil)
 
 		assert.Equal(t, expected, response.Header.Get("Access-Control-Allow-Origin"))
+	}
+}
+
+func TestWrittenDocumentKeepsSchemasThatNoOperationUses(t *testing.T) {
+	_, document := httpserver.New(httpserver.Options{})
+
+	text, err := document.YAML()
+
+	require.NoError(t, err)
+	for _, name := range []string{"ErrorParams", "LastOwnerParams", "TripLocation", "TripRemoval"} {
+		assert.Contains(t, string(text), "\n    "+name+":\n")
 	}
 }

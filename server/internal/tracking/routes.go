@@ -3,7 +3,6 @@ package tracking
 import (
 	"context"
 	"net/http"
-	"reflect"
 
 	"tourmile/server/internal/feature"
 	"tourmile/server/internal/httpapi"
@@ -13,7 +12,6 @@ import (
 // RegisterRoutes adds the operations on a trip's pings.
 func RegisterRoutes(router *httpapi.Router, deps feature.Dependencies) {
 	service := Service{deps}
-	router.DescribeType(reflect.TypeFor[TripLocation]())
 
 	httpapi.Register(router, httpapi.Operation{
 		ID: "addPings", Method: http.MethodPost, Path: "/trips/{id}/pings", Access: httpapi.AnyMember,
