@@ -4,7 +4,7 @@ import Big from 'big.js';
 export const MAX_AMOUNT = 999_999_999.99;
 export const MAX_TAX_PCT = 100;
 
-export interface PriceLine {
+interface PriceLine {
   qty: string;
   rate: string;
 }

@@ -10,7 +10,7 @@ type ContactShape = Record<'name' | 'phone', FieldSchema>;
 type DetailsShape = Record<'email' | 'tax_id', FieldSchema<string | null>> &
   Record<'address' | 'state_code' | 'notes', FieldSchema>;
 
-export type CustomerValues = Record<keyof ContactShape | keyof DetailsShape, string>;
+type CustomerValues = Record<keyof ContactShape | keyof DetailsShape, string>;
 
 /** The two fields that a customer needs. */
 export function createContactSchema(text: Catalog): z.ZodObject<ContactShape> {

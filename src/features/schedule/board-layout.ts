@@ -13,7 +13,7 @@ export interface BoardDay {
   nowMs: number;
 }
 
-export interface BarLayout {
+interface BarLayout {
   left: number;
   width: number;
   /** The position of the day within the trip, from 1. */
