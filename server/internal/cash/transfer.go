@@ -71,14 +71,13 @@ func (s Service) CreateTransfer(ctx context.Context, actor model.Actor, request 
 			ID: uuid.New(), OrgID: actor.OrgID, ClientID: request.ClientID, CashMemberID: request.MemberID, AuthorID: actor.MemberID,
 			Type: request.Type, Amount: request.Amount, Note: request.Note,
 		}
-		member, err := database.FindByID[model.Member](tx, actor.OrgID, request.MemberID)
-		if err != nil {
+		if _, err := database.FindByID[model.Member](tx, actor.OrgID, request.MemberID); err != nil {
 			return row, err
 		}
 		if err := tx.Create(&row).Error; err != nil {
 			return row, err
 		}
-		return row, recordChange(tx, actor, activity.ActionCreate, row, member)
+		return row, recordChange(tx, actor, activity.ActionCreate, row)
 	})
 	return newCashTransfer(row), isCreated, err
 }
@@ -90,22 +89,19 @@ func (s Service) VoidTransfer(ctx context.Context, actor model.Actor, id uuid.UU
 		if err != nil || row.Voided {
 			return row, err
 		}
-		member, err := database.FindByID[model.Member](tx, actor.OrgID, row.CashMemberID)
-		if err != nil {
-			return row, err
-		}
 		row.Voided, row.VoidReason = true, &reason
 		if err := database.UpdateRow(tx, &row); err != nil {
 			return row, err
 		}
-		return row, recordChange(tx, actor, activity.ActionVoid, row, member)
+		return row, recordChange(tx, actor, activity.ActionVoid, row)
 	})
 	return newCashTransfer(row), err
 }
 
-func recordChange(tx *gorm.DB, actor model.Actor, action activity.Action, row model.CashTransfer, member model.Member) error {
+// recordChange logs the member's id and no label, so that deleting the account leaves no copy of the name.
+func recordChange(tx *gorm.DB, actor model.Actor, action activity.Action, row model.CashTransfer) error {
 	return activity.Record(tx, actor, activity.Change{
-		Entity: activity.EntityCashTransfer, EntityID: row.ID, Label: member.DisplayName(), Action: action,
+		Entity: activity.EntityCashTransfer, EntityID: row.ID, Action: action,
 		After: map[string]any{
 			"member_id": row.CashMemberID, "type": row.Type, "amount": row.Amount, "note": row.Note, "reason": row.VoidReason,
 		},

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useApiQuery } from '@/api/use-api-query';
+import { useErrorMessage } from '@/api/use-error-message';
 import { useFullList } from '@/api/use-full-list';
 import { Chip } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
+import { showToast } from '@/components/ui/toast';
 import { useText } from '@/locales/use-text';
 import type { MemberParamList } from '@/navigation/routes';
 
@@ -21,12 +23,14 @@ interface ActivityFiltersProps {
 export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): ReactElement {
   const { activity, common } = useText();
   const text = activity.filters;
+  const getErrorMessage = useErrorMessage();
   const { tripId, memberId, action } = filters;
   const [openSheet, setOpenSheet] = useState<'member' | 'trip' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const trip = useApiQuery('/trips/{id}', { path: { id: tripId ?? '' } }, { enabled: Boolean(tripId) });
-  const memberOptions = (useFullList('/members', {}).data ?? [])
+  const members = useFullList('/members', {});
+  const memberOptions = (members.data ?? [])
     .filter((member) => member.status !== 'invited')
     .map((member) => ({
       value: member.id,
@@ -34,13 +38,19 @@ export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): Re
       description: common.roles[member.role],
     }));
 
+  const openMemberSheet = (): void => {
+    if (members.data || !members.error) return setOpenSheet('member');
+    showToast('error', getErrorMessage(members.error));
+    void members.refetch();
+  };
+
   return (
     <View className="flex-row flex-wrap gap-x-2 px-4 pt-3">
       <Chip
         label={memberOptions.find((option) => option.value === memberId)?.label ?? text.member}
         icon={memberId ? 'close' : 'person'}
         isSelected={Boolean(memberId)}
-        onPress={() => (memberId ? onChange({ memberId: undefined }) : setOpenSheet('member'))}
+        onPress={() => (memberId ? onChange({ memberId: undefined }) : openMemberSheet())}
       />
       <Chip
         label={trip.data?.number ?? text.trip}

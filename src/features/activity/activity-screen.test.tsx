@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { en } from '@/locales/en';
 import { buildMember, buildTrip } from '@test/builders';
-import { createFakeApi, createPage } from '@test/fake-api';
+import { createApiError, createFakeApi, createPage } from '@test/fake-api';
 import { buildActivity } from '@test/fake-api/reports';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { renderApp } from '@test/render-app';
@@ -55,6 +56,18 @@ describe('Activity', () => {
 
     await waitFor(() => expect(screen.queryByText(/^Meera recorded/)).toBeNull());
     expect(await screen.findByText(/^Ramesh recorded/)).toBeOnTheScreen();
+  });
+
+  it('gives the reason instead of an empty picker when the members did not load', async () => {
+    const api = createFakeApi();
+    api.on('get', '/activity', () => createPage([]));
+    api.on('get', '/members', () => Promise.reject(createApiError(403, 'forbidden')));
+    await renderApp('/activity', { api });
+    await screen.findByText('No activity yet');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Member' }));
+
+    expect(await screen.findByText(en.errors.codes.forbidden as string)).toBeOnTheScreen();
   });
 
   it('filters by trip, and tells no match from no activity', async () => {

@@ -44,9 +44,24 @@ const CASES: Case[] = [
   ['entry', 'void', { type: 'refund', amount: '700.50' }, 'Meera voided a refund of ₹700.50 on X'],
   ['entry', 'reject', { type: 'payment', amount: '3150.00' }, 'Meera could not record a payment of ₹3,150 on X'],
   ['entry', 'reject', { type: 'status', status: 'in_progress' }, 'Meera could not start X'],
-  ['cash_transfer', 'create', { type: 'driver_advance', amount: '3000.00' }, 'Meera gave X an advance of ₹3,000'],
-  ['cash_transfer', 'create', { type: 'adjustment', amount: '50.00' }, 'Meera adjusted the cash of X by +₹50'],
-  ['cash_transfer', 'void', { type: 'handover', amount: '400.00' }, 'Meera voided a handover of ₹400 from X'],
+  [
+    'cash_transfer',
+    'create',
+    { member: 'X', type: 'driver_advance', amount: '3000.00' },
+    'Meera gave X an advance of ₹3,000',
+  ],
+  [
+    'cash_transfer',
+    'create',
+    { member: 'X', type: 'adjustment', amount: '50.00' },
+    'Meera adjusted the cash of X by +₹50',
+  ],
+  [
+    'cash_transfer',
+    'void',
+    { member: 'X', type: 'handover', amount: '400.00' },
+    'Meera voided a handover of ₹400 from X',
+  ],
   ['invoice', 'create', {}, 'Meera issued invoice X'],
   ['invoice', 'void', {}, 'Meera issued a credit note for invoice X'],
 ];

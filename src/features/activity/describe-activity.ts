@@ -68,11 +68,11 @@ const describeEntry: SentenceBuilder = ({ activity, actor, label, text: { entry 
   return (activity.action === 'void' ? entry.void : entry.create)(actor, subject, label);
 };
 
-const describeCashTransfer: SentenceBuilder = ({ activity, actor, label, text: { cashTransfer }, format }) => {
+const describeCashTransfer: SentenceBuilder = ({ activity, actor, text: { cashTransfer }, format }) => {
   const sentences = activity.action === 'void' ? cashTransfer.void : cashTransfer.create;
   const describe = findByKey(sentences, getNewText(activity, 'type')) ?? sentences.adjustment;
   const formatAmount = describe === sentences.adjustment ? format.signedMoney : format.shortMoney;
-  return describe(actor, getNewText(activity, 'member') || label, formatAmount(getNewText(activity, 'amount') || 0));
+  return describe(actor, getNewText(activity, 'member'), formatAmount(getNewText(activity, 'amount') || 0));
 };
 
 const SENTENCE_BUILDERS: Record<Activity['entity'], SentenceBuilder> = {
