@@ -26,7 +26,8 @@ export const backend: Backend = {
   },
 };
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no browser interface for each page.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

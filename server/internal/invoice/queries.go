@@ -43,7 +43,7 @@ func (s service) listInvoices(ctx context.Context, actor model.Actor, request Li
 	}
 	switch request.Status {
 	case "unpaid":
-		query = query.Where("invoices.credit_note_number IS NULL AND " + model.TripDueCondition)
+		query = query.Where("trips.invoice_id IS NOT NULL AND trips.invoice_id = invoices.id AND " + model.TripDueCondition)
 	case "credited":
 		query = query.Where("invoices.credit_note_number IS NOT NULL")
 	}
