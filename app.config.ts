@@ -7,6 +7,13 @@ const APPLICATION_ID = 'app.tourmile';
 const LOCATION_PERMISSION_TEXT =
   'Tourmile shares your position with your office while you drive a trip, and shows you the route you have driven.';
 
+const HINDI_PERMISSION_TEXTS = {
+  NSLocationWhenInUseUsageDescription:
+    'ट्रिप के दौरान Tourmile आपकी लोकेशन ऑफ़िस को भेजता है और आपको तय किया हुआ रास्ता दिखाता है।',
+  NSCameraUsageDescription: 'Tourmile मीटर और रसीद की फ़ोटो के लिए कैमरा इस्तेमाल करता है।',
+  NSPhotoLibraryUsageDescription: 'Tourmile आपकी चुनी हुई फ़ोटो ट्रिप में जोड़ता है।',
+};
+
 /** Throws unless a release build has an HTTPS API address, because every request carries the session token. */
 function readApiUrl(): string | undefined {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -33,6 +40,7 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    locales: { hi: { ios: HINDI_PERMISSION_TEXTS } },
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
@@ -53,7 +61,7 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       'expo-font',
-      'expo-localization',
+      ['expo-localization', { supportedLocales: ['en', 'hi'] }],
       [
         'expo-splash-screen',
         {

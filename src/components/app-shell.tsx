@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useDeviceLanguageSync } from '@/locales/device-language';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 import '../../global.css';
@@ -12,6 +13,7 @@ import { ToastHost } from './ui/toast';
 
 /** The providers that the design system needs. */
 export function AppShell({ children }: PropsWithChildren): ReactElement {
+  useDeviceLanguageSync();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

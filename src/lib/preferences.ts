@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
-  language: z.enum(['system', 'en']),
+  language: z.enum(['system', 'en', 'hi']),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,17 +1,24 @@
 import { usePreferences, type Preferences } from '@/lib/preferences';
 
-import { catalogs, type Catalog } from './catalogs';
+import { catalogs, type Catalog, type Language } from './catalogs';
+import { useDeviceLanguage } from './device-language';
 
-function selectCatalog({ language }: Preferences): Catalog {
-  return catalogs[language === 'system' ? 'en' : language];
+function resolveLanguage(preference: Preferences['language'], deviceLanguage: Language): Language {
+  return preference === 'system' ? deviceLanguage : preference;
+}
+
+/** Returns the language that the user chose, or else the device's. */
+export function useLanguage(): Language {
+  const preference = usePreferences((preferences) => preferences.language);
+  return resolveLanguage(preference, useDeviceLanguage());
 }
 
 /** Returns the catalog of the user's language, and renders again when the language changes. */
 export function useText(): Catalog {
-  return usePreferences(selectCatalog);
+  return catalogs[useLanguage()];
 }
 
 /** Returns the catalog of the user's language to code that runs outside React. */
 export function getText(): Catalog {
-  return selectCatalog(usePreferences.getState());
+  return catalogs[resolveLanguage(usePreferences.getState().language, useDeviceLanguage.getState())];
 }

@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useText } from '@/locales/use-text';
 import { useColors } from '@/theme/use-colors';
 
+import { LanguageButton } from './language-button';
+
 const HERO_HEIGHT_RATIO = 0.36;
 /** The height of the button and links under the focused field, which stay above the keyboard with it. */
 const ACTIONS_HEIGHT = 150;
@@ -62,9 +64,12 @@ export function AuthFrame({ title, message, children }: AuthFrameProps): ReactEl
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="gap-1">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
+            <View className="flex-row items-center gap-3">
+              <Text role="heading" variant="title" className="flex-1">
+                {title}
+              </Text>
+              <LanguageButton />
+            </View>
             <Text color="muted">{message}</Text>
           </View>
           {children}

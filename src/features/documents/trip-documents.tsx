@@ -19,6 +19,7 @@ import { useColors } from '@/theme/use-colors';
 import { buildTripSheetPdf } from './pdf/trip-sheet-pdf';
 import { buildTripMessage } from './trip-message';
 import { useDocumentContext } from './use-document-context';
+import { usePdfContext } from './use-pdf-context';
 import { useShare } from './use-share';
 
 interface TripProps {
@@ -46,11 +47,11 @@ function TripDetailsRow({ trip }: TripProps): ReactElement {
 }
 
 function TripSheetRow({ trip }: TripProps): ReactElement {
-  const context = useDocumentContext();
+  const context = usePdfContext();
   const getErrorMessage = useErrorMessage();
   const timeline = useTimeline(trip.id);
   const { share, isSharing } = useShare();
-  const { documents } = context.text;
+  const { documents } = useText();
 
   function shareTripSheet(): void {
     const entries = timeline.data?.filter(({ sync }) => sync !== 'rejected');

@@ -1,11 +1,11 @@
 import type { Schemas } from '@/api/types';
 
 import { buildQuotationPdf } from './pdf/quotation-pdf';
-import { useDocumentContext } from './use-document-context';
+import { usePdfContext } from './use-pdf-context';
 import { useShare } from './use-share';
 
 export function useShareQuotation(): { shareQuotation: (quotation: Schemas['Quotation']) => void; isSharing: boolean } {
-  const context = useDocumentContext();
+  const context = usePdfContext();
   const { share, isSharing } = useShare();
   return {
     shareQuotation: (quotation) => share((sharing) => sharing.sharePdf(buildQuotationPdf(context, quotation))),

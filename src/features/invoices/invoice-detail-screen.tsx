@@ -17,7 +17,9 @@ import { getInvoiceTitle, listGstDetails } from '@/features/documents/invoice-co
 import { buildCreditNotePdf, buildInvoicePdf } from '@/features/documents/pdf/invoice-pdf';
 import { listPaymentTotals } from '@/features/documents/totals';
 import { useDocumentContext } from '@/features/documents/use-document-context';
+import { usePdfContext } from '@/features/documents/use-pdf-context';
 import { useShare } from '@/features/documents/use-share';
+import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
 import { CreditNoteSheet } from './credit-note-sheet';
@@ -27,10 +29,10 @@ import { PaymentBadge } from './payment-badge';
 type Invoice = Schemas['Invoice'];
 
 function ShareButtons({ invoice }: { invoice: Invoice }): ReactElement {
-  const context = useDocumentContext();
+  const context = usePdfContext();
   const invoiceShare = useShare();
   const creditNoteShare = useShare();
-  const { invoices } = context.text;
+  const { invoices } = useText();
   const { credit_note: creditNote } = invoice;
   return (
     <>

@@ -17,6 +17,7 @@ import type { ScreenPropsOf } from '@/navigation/routes';
 import { useOutboxSummary } from '@/outbox/use-outbox';
 import { useMember, useOrganization } from '@/session/use-session';
 
+import { LanguageRow } from './language-row';
 import { ProfileSheet } from './profile-sheet';
 import { SignOutRow } from './sign-out-row';
 import { SwitchOrganizationRow } from './switch-organization-row';
@@ -59,6 +60,7 @@ export function ProfileScreen({ navigation }: ScreenPropsOf<'Profile'>): ReactEl
         <SectionHeader title={profile.thisPhone} />
         <RowGroup>
           {hasAccess(member, 'driving') && <LocationSharingRow />}
+          <LanguageRow />
           <ThemeRow />
           <Row
             icon={totalCount > 0 ? 'cloud-upload' : 'cloud-done'}

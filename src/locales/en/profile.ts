@@ -9,6 +9,8 @@ export const profile = {
   addPhone: 'Add your phone',
   saved: 'Profile saved',
   thisPhone: 'This phone',
+  language: 'Language',
+  deviceLanguage: 'Same as the phone',
   theme: 'Theme',
   themes: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
   sync: 'Sync',

@@ -1,0 +1,43 @@
+import type { Catalog } from '../catalogs';
+
+export const earnings: Catalog['earnings'] = {
+  title: 'कमाई',
+  net: 'बचत',
+  revenue: 'आमदनी',
+  expenses: 'खर्च',
+  period: 'कब का हिसाब',
+  units: { day: 'दिन', week: 'हफ़्ता', month: 'महीना', year: 'साल', custom: 'तारीखें' },
+  previousPeriod: 'पिछला हिसाब',
+  nextPeriod: 'अगला हिसाब',
+  customPeriod: {
+    title: 'तारीखें चुनें',
+    from: 'कब से',
+    to: 'कब तक',
+    submit: 'कमाई दिखाएं',
+    reversed: 'शुरू की तारीख या उसके बाद की तारीख चुनें',
+    tooLong: 'पांच साल या उससे कम चुनें',
+  },
+  chartTitles: { day: 'हर दिन', month: 'हर महीने' },
+  describeBucket: (date, revenue, expenses) => `${date}: आमदनी ${revenue}, खर्च ${expenses}`,
+  abbreviations: { thousand: 'k', lakh: 'L', million: 'M', crore: 'Cr', billion: 'B' },
+  revenueDetails: 'आमदनी का हिसाब',
+  payments: 'मिले हुए पेमेंट',
+  refunds: 'रिफ़ंड',
+  cancellationFees: 'लगाए गए कैंसिलेशन चार्ज',
+  cancellationFeesHint: 'चार्ज आमदनी में तभी जुड़ता है जब ग्राहक उसे दे दे।',
+  byCategory: 'किस पर कितना खर्च',
+  byVehicle: 'कौन सी गाड़ी कितनी चली',
+  trips: 'ट्रिप',
+  tripCount: (count) => `${count} ट्रिप`,
+  route: (pickup, drop) => `${pickup} से ${drop}`,
+  tripTotals: (revenue, expenses) => `${revenue} आमदनी · ${expenses} खर्च`,
+  empty: { title: 'इन दिनों में कोई लेन-देन नहीं', message: 'ट्रिप में दर्ज पेमेंट और खर्च यहां दिखेंगे।' },
+  export: {
+    title: 'CSV फ़ाइल बनाएं',
+    kinds: {
+      trips: { title: 'ट्रिप', subtitle: 'इन दिनों में शुरू होने वाली हर ट्रिप, किमी और बकाया के साथ' },
+      entries: { title: 'पेमेंट और खर्च', subtitle: 'इस कमाई की सारी एंट्री, रिफ़ंड के साथ' },
+      invoices: { title: 'इनवॉइस', subtitle: 'इनवॉइस और क्रेडिट नोट, टैक्स के साथ' },
+    },
+  },
+};
