@@ -12,8 +12,8 @@ import {
 } from './support';
 import { goOffline, recordPayment } from './support/driver-steps';
 import { ROOT_DIRECTORY } from './support/environment';
-import type { Account } from '../dev/api/accounts';
 import { submitReading } from './support/trip-detail';
+import type { Account } from '../dev/api/accounts';
 
 test('shows the driver’s position on the open Live Map, as a pin that opens the trip', async ({
   admin,

@@ -65,6 +65,7 @@ async function startRestartableServer(workerIndex: number) {
 
 export const test = base.extend<{ server: Awaited<ReturnType<typeof startRestartableServer>> }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
     async ({}, provide, { parallelIndex }) => {
       const server = await startRestartableServer(parallelIndex);
       await provide(server);

@@ -3,8 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { fetchAllPages } from '@/api/pages';
 import type { Trip } from '@/api/types';
 
-import type { Account } from '../../dev/api/accounts';
 import { openSheet } from './trip-detail';
+import type { Account } from '../../dev/api/accounts';
 
 export function listEntries({ api }: Account, { id }: Trip) {
   return fetchAllPages(api, '/trips/{id}/entries', { path: { id } });

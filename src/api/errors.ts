@@ -35,10 +35,6 @@ export class StorageError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
-  return error instanceof ApiError && codes.includes(error.code);
-}
-
 export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
   return error instanceof ApiError && statuses.includes(error.status);
 }

@@ -70,7 +70,7 @@ export function getProblem({ last_error }: OutboxItem): Problem | null {
   return typeof last_error === 'object' ? last_error : null;
 }
 
-export function isTripLost(item: OutboxItem): boolean {
+function isTripLost(item: OutboxItem): boolean {
   const problem = getProblem(item);
   return problem !== null && TRIP_LOST_CODES.includes(problem.code);
 }
