@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
 import { updatePreferences, usePreferences } from '@/lib/preferences';
+import { createFakeApi } from '@test/fake-api';
+import { buildInvoice, installInvoices } from '@test/fake-api/invoices';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton } from '@test/user-actions';
 
@@ -71,4 +73,19 @@ it('restores the chosen language at the next launch', async () => {
   await usePreferences.persist.rehydrate();
 
   expect(getText().common.save).toBe('सेव करें');
+});
+
+it('shares an invoice in English while the app is in Hindi', async () => {
+  updatePreferences({ language: 'hi' });
+  const api = createFakeApi();
+  const invoice = buildInvoice();
+  installInvoices(api, [invoice]);
+  const { device } = await renderApp(`/invoices/${invoice.id}`, { api });
+
+  await pressButton('इनवॉइस शेयर करें');
+
+  await waitFor(() => expect(device.sharing.sharePdf).toHaveBeenCalled());
+  expect(device.sharing.sharePdf).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.not.stringMatching(/\p{Script=Devanagari}/u) }),
+  );
 });

@@ -123,7 +123,7 @@ describe('the code step', () => {
 
     await restartApp('/sign-in', app);
 
-    expect(await screen.findByText(/We sent 6 digits to office@example.com/)).toBeOnTheScreen();
+    expect(await screen.findByText(/We sent a 6-digit code to office@example.com/)).toBeOnTheScreen();
   });
 
   it('returns to the address for correction', async () => {

@@ -51,7 +51,7 @@ describe('Dues', () => {
 
     fireEvent.press(await screen.findByRole('radio', { name: /0–30 days/ }));
 
-    expect(await screen.findByText('Nothing of this age')).toBeOnTheScreen();
+    expect(await screen.findByText('No dues of this age')).toBeOnTheScreen();
   });
 
   it('says when nothing is due', async () => {

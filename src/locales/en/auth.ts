@@ -12,7 +12,7 @@ export const auth = {
   },
   code: {
     title: 'Enter your code',
-    message: (email: string) => `We sent 6 digits to ${email}. The code works for 10 minutes.`,
+    message: (email: string) => `We sent a 6-digit code to ${email}. It works for 10 minutes.`,
     label: '6-digit code',
     incomplete: 'Enter all 6 digits',
     submit: 'Sign in',

@@ -12,7 +12,7 @@ export const cash = {
   myHeld: 'Cash you hold',
   myOwed: 'The office owes you',
   balanceAfter: (amount: string) => `Balance ${amount}`,
-  pending: 'Pending sync',
+  pending: 'Waiting to sync',
   voided: 'Voided',
   voidedWithReason: (reason: string) => `Voided: ${reason}`,
   types: {
@@ -23,9 +23,9 @@ export const cash = {
     handover: 'Handed to office',
     adjustment: 'Adjustment',
   },
-  noDrivers: { title: 'No drivers yet', message: 'Once you have drivers, the cash that each one holds shows here.' },
+  noDrivers: { title: 'No drivers yet', message: 'Once you have drivers, the cash that each one holds appears here.' },
   addDriver: 'Add a driver',
-  emptyLedger: { title: 'No cash recorded', message: 'Advances, cash payments, expenses and handovers show here.' },
+  emptyLedger: { title: 'No cash recorded', message: 'Advances, cash payments, expenses and handovers appear here.' },
   transfer: {
     titles: { driver_advance: 'Give advance', handover: 'Receive cash', adjustment: 'Adjust balance' },
     submit: { driver_advance: 'Save advance', handover: 'Save handover', adjustment: 'Save adjustment' },

@@ -6,7 +6,7 @@ export const customers = {
   active: 'Active',
   archived: 'Archived',
   empty: 'No customers yet – add one',
-  emptyArchive: { title: 'No archived customers', message: 'Archive a customer to take them out of the pickers.' },
+  emptyArchive: { title: 'No archived customers', message: 'Archive a customer that you no longer quote or book for.' },
   newCustomer: 'New customer',
   editCustomer: 'Edit customer',
   name: 'Name',

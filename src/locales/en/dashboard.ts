@@ -9,7 +9,7 @@ export const dashboard = {
   newCustomer: 'New customer',
   activeTrips: 'Active trips',
   viewAllCount: (count: number) => `View all ${count}`,
-  noActiveTrips: { title: 'No trips on the road', message: 'A trip shows here once its driver starts it.' },
+  noActiveTrips: { title: 'No trips on the road', message: 'A trip appears here once its driver starts it.' },
   attention: {
     needsDriver: (tripNumber: string) => `${tripNumber} needs a driver`,
     needsVehicle: (tripNumber: string) => `${tripNumber} needs a vehicle`,
@@ -19,7 +19,7 @@ export const dashboard = {
     lateBy: (duration: string, place: string) => `Due to start ${duration} ago · ${place}`,
     overdueTrip: (tripNumber: string) => `${tripNumber} is overdue`,
     overdueTrips: (count: number) => `${count} trips are overdue`,
-    dueAt: (duration: string, place: string) => `Due ${duration} ago · ${place}`,
+    dueAt: (duration: string, place: string) => `Due to end ${duration} ago · ${place}`,
     overdueHint: 'Still in progress after their end time',
     unclosedTrip: (tripNumber: string) => `${tripNumber} is completed, not closed`,
     unclosedTrips: (count: number) => `${count} trips completed, not closed`,
@@ -28,7 +28,7 @@ export const dashboard = {
     duesHint: 'See who owes what',
     rejected: (count: number): string =>
       count === 1 ? '1 driver entry was rejected' : `${count} driver entries were rejected`,
-    rejectedHint: 'In the last 7 days. Re-enter any money.',
+    rejectedHint: 'In the last 7 days. Enter any payment or expense again.',
     openQuotations: (count: number): string => (count === 1 ? '1 open quotation' : `${count} open quotations`),
     expiringQuotations: (count: number): string =>
       count === 1 ? '1 expires by tomorrow' : `${count} expire by tomorrow`,

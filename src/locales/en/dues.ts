@@ -14,6 +14,6 @@ export const dues = {
   feePaidOf: (paid: string, fee: string) => `${paid} paid of the ${fee} cancellation fee`,
   recordPayment: 'Record payment',
   recordPaymentFor: (tripNumber: string) => `Record payment for ${tripNumber}`,
-  empty: { title: 'Nothing is due', message: 'A finished trip shows here until it is paid or closed.' },
-  emptyAge: { title: 'Nothing of this age', message: 'Choose another age, or show all.' },
+  empty: { title: 'Nothing is due', message: 'A finished trip appears here until it is paid or closed.' },
+  emptyAge: { title: 'No dues of this age', message: 'Choose another age, or show all.' },
 };

@@ -30,7 +30,7 @@ export const earnings = {
   tripCount: (count: number): string => (count === 1 ? '1 trip' : `${count} trips`),
   route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   tripTotals: (revenue: string, expenses: string) => `${revenue} in · ${expenses} out`,
-  empty: { title: 'No money in this period', message: 'Payments and expenses recorded on trips show here.' },
+  empty: { title: 'No money in this period', message: 'Payments and expenses recorded on trips appear here.' },
   export: {
     title: 'Export as CSV',
     kinds: {

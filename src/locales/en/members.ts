@@ -26,7 +26,7 @@ export const members = {
   form: {
     usesApp: 'Uses Tourmile',
     usesAppDescription: 'Gets an invitation, and can be assigned after signing in',
-    withoutAppDescription: 'Can be assigned at once. The office logs their trips, and you can add an e-mail later',
+    withoutAppDescription: 'Can be assigned at once. The office logs their trips, and you can add an e-mail later.',
     emailHint: 'They join by signing in with this address.',
     optional: (label: string) => `${label} (optional)`,
     invite: 'Send invitation',
@@ -63,7 +63,7 @@ export const members = {
     ownMessage: 'You will no longer manage members or settings. Only another Owner can undo this.',
     confirm: 'Change role',
     changed: 'Role changed',
-    needsSignIn: 'Driver. Other roles need them to sign in first.',
+    needsSignIn: 'Driver. They must sign in before they can have another role.',
   },
   stopDriving: {
     title: (name: string) => `Stop assigning trips to ${name}?`,

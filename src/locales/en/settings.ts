@@ -33,7 +33,7 @@ export const settings = {
     saved: 'Business profile saved',
   },
   gstinLength: 'A GSTIN has 15 letters and digits',
-  gstinInvalid: 'This GSTIN is not valid. Check it for a typing mistake',
+  gstinInvalid: 'This GSTIN is not valid. Check it for typing mistakes.',
   state: 'State',
   noState: 'Not set',
   stateCode: (code: string) => `State code ${code}`,
