@@ -70,9 +70,9 @@ export function getProblem({ last_error }: OutboxItem): Problem | null {
   return typeof last_error === 'object' ? last_error : null;
 }
 
-function isTripLost(item: OutboxItem): boolean {
-  const problem = getProblem(item);
-  return problem !== null && TRIP_LOST_CODES.includes(problem.code);
+/** True for a rejected item that an edit or a retry can still make succeed. */
+function isRecoverable(item: OutboxItem): boolean {
+  return item.state === 'rejected' && !TRIP_LOST_CODES.some((code) => code === getProblem(item)?.code);
 }
 
 /** True for a start that the server has not acknowledged. */
@@ -80,9 +80,9 @@ export function isUnsentStart(item: OutboxItem): boolean {
   return item.stage === 'action' && item.kind === 'status' && item.payload.status === 'in_progress';
 }
 
-/** True for a rejected start that an edit or a retry can still make succeed. The trip's later items wait for it. */
+/** The trip's later items wait for a rejected start that is recoverable. */
 export function isBlockingStart(item: OutboxItem): boolean {
-  return isUnsentStart(item) && item.state === 'rejected' && !isTripLost(item);
+  return isUnsentStart(item) && isRecoverable(item);
 }
 
 export function isVoidOf(item: OutboxItem, entryClientId: string): boolean {
@@ -97,7 +97,7 @@ export function findBlockingItem(items: OutboxItem[], item: OutboxItem): OutboxI
       earlier.sequence < item.sequence &&
       earlier.trip.id === item.trip.id &&
       earlier.stage === 'action' &&
-      (isBlockingStart(earlier) || (earlier.state === 'rejected' && isVoidOf(item, earlier.client_id))),
+      (isBlockingStart(earlier) || (isRecoverable(earlier) && isVoidOf(item, earlier.client_id))),
   );
 }
 

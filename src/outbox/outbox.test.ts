@@ -180,6 +180,40 @@ describe('rejection', () => {
     expect(server.entries.map((entry) => entry.type)).toEqual(['status', 'payment']);
   });
 
+  it('sends the void of a payment that a closed trip refused, so that the office learns of both', async () => {
+    const trip = buildOwnTrip({ status: 'closed' });
+    const { api, enqueueItems } = await createOutbox(trip);
+    const payment = buildPaymentItem(trip);
+
+    await enqueueItems(payment, buildVoidItem(trip, payment));
+
+    expect(api.getRequests('post', '/trips/{id}/entries/{client_id}/void')).toHaveLength(1);
+  });
+
+  it('retries a payment together with its rejected void', async () => {
+    const trip = buildOwnTrip({ driver_id: 'another-driver' });
+    const { server, outbox, getItems, enqueueItems } = await createOutbox(trip);
+    const payment = buildPaymentItem(trip);
+    await enqueueItems(payment, buildVoidItem(trip, payment));
+    trip.driver_id = DRIVER_ID;
+
+    await outbox.retry(getItems()[0]!);
+    await waitForSending();
+
+    expect(server.entries).toMatchObject([{ type: 'payment', voided: true }]);
+  });
+
+  it('holds the void of an entry that was rejected for its input', async () => {
+    const trip = buildOwnStartedTrip();
+    const { api, getItems, enqueueItems } = await createOutbox(trip);
+    api.on('post', '/trips/{id}/entries', () => Promise.reject(createApiError(422, 'validation_failed')));
+    const payment = buildPaymentItem(trip);
+
+    await enqueueItems(payment, buildVoidItem(trip, payment));
+
+    expect(getItems().map((item) => item.state)).toEqual(['rejected', 'pending']);
+  });
+
   it('discards an entry together with its void and its photo', async () => {
     const trip = buildOwnTrip({ status: 'closed' });
     const { device, outbox, getItems, enqueueItems, attachPhoto } = await createOutbox(trip);

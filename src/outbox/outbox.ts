@@ -108,6 +108,11 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
     return true;
   }
 
+  /** Returns the queued voids of `item`, if the server does not have its entry. */
+  function findVoids(item: OutboxItem): OutboxItem[] {
+    return store.getState().items.filter((other) => item.stage === 'action' && isVoidOf(other, item.client_id));
+  }
+
   function flush(): void {
     actionLoop.run();
     photoLoop.run();
@@ -129,15 +134,16 @@ export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
       actionLoop.run();
     },
     retry: async (item) => {
-      await saveItem({ ...item, state: 'pending', last_error: null });
+      // An entry that the member has voided must not reach the server without its void.
+      const rejectedVoids = findVoids(item).filter(({ state }) => state === 'rejected');
+      await Promise.all(
+        [item, ...rejectedVoids].map((other) => saveItem({ ...other, state: 'pending', last_error: null })),
+      );
       flush();
     },
     discard: async (item) => {
       // A void of an entry that never reached the server has nothing to act on.
-      const voids = store
-        .getState()
-        .items.filter((other) => item.stage === 'action' && isVoidOf(other, item.client_id));
-      await Promise.all([...voids, item].map(removeItem));
+      await Promise.all([...findVoids(item), item].map(removeItem));
       flush();
     },
     discardUnreadable: async () => {
