@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStartedTrip, buildTrip } from '@test/builders';
 import { setOnline } from '@test/network';
+import { flushEffects } from '@test/render-app';
 import { findEntryRow, renderDriverTrip, renderTrip } from '@test/render-trip';
 import { fillField, pressButton } from '@test/user-actions';
 
@@ -14,6 +15,14 @@ async function waitForEntry(store) {
 async function fillExpense(amount) {
   await pressButton('Add expense');
   await fillField('Amount (₹)', amount);
+}
+
+/** Returns the function that restores the storage. */
+function failStorageWrites() {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const storeItem = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('database or disk is full'));
+  return () => setItem.mockImplementation(storeItem);
 }
 
 describe('an expense', () => {
@@ -62,18 +71,42 @@ describe('an expense', () => {
     expect((await findEntryRow('−₹2,000')).getByRole('img')).toBeOnTheScreen();
   });
 
+  it('is saved once when two taps arrive before the button shows progress', async () => {
+    const { store } = await renderDriverTrip(buildStartedTrip());
+    await fillExpense('2000');
+    const saveButton = screen.getByRole('button', { name: 'Save expense' });
+
+    act(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    await flushEffects();
+
+    expect(store.entries).toHaveLength(1);
+  });
+
+  it('can be saved again after the phone could not store it', async () => {
+    const { store } = await renderDriverTrip(buildStartedTrip());
+    await fillExpense('2000');
+    const restoreStorage = failStorageWrites();
+    await pressButton('Save expense');
+    restoreStorage();
+
+    await pressButton('Save expense');
+
+    expect(await waitForEntry(store)).toMatchObject({ amount: '2000' });
+  });
+
   it('stays in the form when the phone cannot store it', async () => {
     await renderDriverTrip(buildStartedTrip());
     await fillExpense('2000');
-    const setItem = jest.mocked(AsyncStorage.setItem);
-    const storeItem = setItem.getMockImplementation();
-    setItem.mockRejectedValue(new Error('database or disk is full'));
+    const restoreStorage = failStorageWrites();
 
     await pressButton('Save expense');
 
     expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount (₹)')).toHaveDisplayValue('2000');
-    setItem.mockImplementation(storeItem);
+    restoreStorage();
   });
 
   it('asks before a typed amount is discarded', async () => {

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useErrorToast } from '@/api/use-error-toast';
@@ -16,14 +17,22 @@ export function useOutboxSubmit<Values extends FieldValues, Output>(
   { enqueue, successMessage, onSuccess }: OutboxSubmitOptions<Output>,
 ): () => Promise<void> {
   const showError = useErrorToast();
-  return form.handleSubmit(async (output) => {
+  // Each call of `enqueue` has its own client_id, and a second tap can arrive before the button is disabled.
+  const hasEnqueued = useRef(false);
+
+  async function enqueueOnce(output: Output): Promise<void> {
+    if (hasEnqueued.current) return;
+    hasEnqueued.current = true;
     try {
       await enqueue(output);
     } catch (error) {
+      hasEnqueued.current = false;
       showError(error);
       return;
     }
     showToast('success', successMessage);
     onSuccess();
-  });
+  }
+
+  return () => form.handleSubmit(enqueueOnce)();
 }
