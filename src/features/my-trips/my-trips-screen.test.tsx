@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTrip } from '@test/builders';
 import { createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
+import { setOnline } from '@test/network';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton } from '@test/user-actions';
 
@@ -59,4 +60,22 @@ it('lists an earlier trip under Past', async () => {
   await pressButton('Past', 'tab');
 
   expect(await screen.findByText(/T-0003/)).toBeOnTheScreen();
+});
+
+it('lists a trip that was due yesterday and is still to start under Past, without a connection', async () => {
+  await renderMyTrips({ number: 'T-0004', ...buildInterval(-2) });
+  await screen.findByText('No trips assigned');
+  setOnline(false);
+
+  await pressButton('Past', 'tab');
+
+  expect(screen.getByText(/T-0004/)).toBeOnTheScreen();
+});
+
+it('lists a trip under Past once when the phone and the server both have it', async () => {
+  await renderMyTrips({ number: 'T-0004', ...buildInterval(-2) });
+
+  await pressButton('Past', 'tab');
+
+  expect(screen.getAllByText(/T-0004/)).toHaveLength(1);
 });

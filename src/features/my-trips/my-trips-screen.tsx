@@ -20,7 +20,7 @@ import { useMember } from '@/session/use-session';
 
 import { CurrentTripCard } from './current-trip-card';
 import { DriverTripCard } from './driver-trip-card';
-import { splitDriverTrips } from './split-driver-trips';
+import { mergePastTrips, splitDriverTrips } from './split-driver-trips';
 
 const TAB_NAMES = ['today', 'upcoming', 'past'] as const;
 type TabName = (typeof TAB_NAMES)[number];
@@ -43,7 +43,7 @@ export function MyTripsScreen({ navigation }: ScreenPropsOf<'MyTrips'>): ReactEl
   );
   const list =
     tab === 'past'
-      ? { ...pastTrips, data: pastTrips.data?.map(applyOverlay) }
+      ? { ...pastTrips, data: mergePastTrips(tripsByTab?.past ?? [], pastTrips.data?.map(applyOverlay)) }
       : { ...openTrips, data: tripsByTab?.[tab] };
   const currentTrip = tripsByTab?.today.find(({ status }) => status === 'in_progress' || status === 'scheduled');
   const startingTrip = openTrips.data?.find((trip) => trip.id === startingTripId);

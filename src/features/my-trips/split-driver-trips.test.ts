@@ -12,13 +12,13 @@ function splitTrips(...trips) {
 it('takes today from the organization’s time zone', () => {
   const trip = buildTrip({ start_at: '2027-01-11T10:00:00Z', end_at: '2027-01-11T12:00:00Z' });
 
-  expect(splitTrips(trip)).toEqual({ today: [trip], upcoming: [] });
+  expect(splitTrips(trip)).toEqual({ today: [trip], upcoming: [], past: [] });
 });
 
 it('lists a trip that starts after local midnight as upcoming', () => {
   const trip = buildTrip({ start_at: '2027-01-11T18:30:00Z', end_at: '2027-01-11T20:00:00Z' });
 
-  expect(splitTrips(trip)).toEqual({ today: [], upcoming: [trip] });
+  expect(splitTrips(trip)).toEqual({ today: [], upcoming: [trip], past: [] });
 });
 
 it('keeps a trip in progress in today after its end has passed', () => {
