@@ -72,3 +72,8 @@ export function allowBlank<Output>(schema: FieldSchema<Output>): FieldSchema<Out
     .transform((input) => (input.trim() === '' ? null : input))
     .pipe(schema.nullable());
 }
+
+/** Makes `schema` optional for an API field that is unset as an empty string, not as null. */
+export function allowEmpty(schema: FieldSchema<string>): FieldSchema<string> {
+  return allowBlank(schema).transform((value) => value ?? '');
+}

@@ -33,3 +33,8 @@ export function formatShortMoney(amount: BigSource, currency: string): string {
 export function formatSignedMoney(amount: BigSource, currency: string): string {
   return `${Big(amount).gt(0) ? '+' : ''}${formatShortMoney(amount, currency)}`;
 }
+
+/** Formats `decimal` as the initial text of a field: 1500.00 becomes 1500. */
+export function toInputText(decimal: BigSource): string {
+  return Big(decimal).toFixed(2).replace(/\.00$/, '');
+}

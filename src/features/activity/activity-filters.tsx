@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useApiQuery } from '@/api/use-api-query';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { useFullList } from '@/api/use-full-list';
 import { Chip } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
-import { showToast } from '@/components/ui/toast';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import type { MemberParamList } from '@/navigation/routes';
 
@@ -23,7 +23,7 @@ interface ActivityFiltersProps {
 export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): ReactElement {
   const { activity, common } = useText();
   const text = activity.filters;
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { tripId, memberId, action } = filters;
   const [openSheet, setOpenSheet] = useState<'member' | 'trip' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -34,13 +34,13 @@ export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): Re
     .filter((member) => member.status !== 'invited')
     .map((member) => ({
       value: member.id,
-      label: member.name || (member.email ?? ''),
+      label: getMemberName(member),
       description: common.roles[member.role],
     }));
 
   const openMemberSheet = (): void => {
     if (members.data || !members.error) return setOpenSheet('member');
-    showToast('error', getErrorMessage(members.error));
+    showError(members.error);
     void members.refetch();
   };
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePagedList } from '@/api/use-paged-list';
@@ -8,9 +8,9 @@ import { NoMatchState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
-import { joinDetails } from '@/features/trips/join-details';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useFormat } from '@/hooks/use-format';
+import { useSearch } from '@/hooks/use-search';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 interface TripPickerSheetProps {
@@ -21,13 +21,13 @@ interface TripPickerSheetProps {
 export function TripPickerSheet({ onSelect, onClose }: TripPickerSheetProps): ReactElement {
   const { activity, earnings } = useText();
   const format = useFormat();
-  const [searchText, setSearchText] = useState('');
-  const trips = usePagedList('/trips', { query: { q: useDebouncedValue(searchText.trim()) || undefined } });
+  const search = useSearch();
+  const trips = usePagedList('/trips', { query: { q: search.query } });
 
   return (
     <Sheet title={activity.filters.trip} layout="list" onClose={onClose}>
       <View className="px-4 pt-2">
-        <SearchField label={activity.filters.searchTrips} value={searchText} onChange={setSearchText} />
+        <SearchField label={activity.filters.searchTrips} {...search.field} />
       </View>
       <QueryList
         list={trips}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { hasAccess } from '@/navigation/access';
 import { useMember } from '@/session/use-session';
 
 import { getNewText, type Activity } from './diff';
@@ -7,7 +8,7 @@ import { getNewText, type Activity } from './diff';
 /** Returns the function that opens the record of `activity`, unless it is deleted or beyond the member's role. */
 export function useRecordOpener(activity: Activity): (() => void) | undefined {
   const { navigate } = useNavigation();
-  const isOwner = useMember().role === 'owner';
+  const isOwner = hasAccess(useMember(), 'owner');
   const id = activity.entity_id;
   const openTrip = (): void => navigate('TripDetail', { tripId: activity.trip_id ?? id });
 

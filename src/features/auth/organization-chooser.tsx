@@ -8,10 +8,9 @@ import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { useText } from '@/locales/use-text';
+import { useProfile } from '@/session/use-profile';
 import { useSessionActions } from '@/session/use-session';
 import { useColors } from '@/theme/use-colors';
-
-import { useProfile } from './use-profile';
 
 /** Lists the user's organizations and opens the one that they choose. */
 export function OrganizationChooser(): ReactElement {

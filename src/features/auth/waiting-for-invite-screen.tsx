@@ -13,9 +13,8 @@ import { Text } from '@/components/ui/text';
 import { useDevice } from '@/device/context';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
+import { useProfile } from '@/session/use-profile';
 import { useSessionActions } from '@/session/use-session';
-
-import { useProfile } from './use-profile';
 
 const POLL_INTERVAL_MS = 15_000;
 

@@ -7,11 +7,11 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
+import { useProfile } from '@/session/use-profile';
 import { useSessionActions } from '@/session/use-session';
 
 import { AuthFrame } from './auth-frame';
 import { OrganizationChooser } from './organization-chooser';
-import { useProfile } from './use-profile';
 
 export function WelcomeScreen({ navigation }: ScreenPropsOf<'Welcome'>): ReactElement {
   const { auth, profile } = useText();

@@ -7,10 +7,10 @@ import { FormScreen } from '@/components/form/form-screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CustomerField } from '@/features/customers/customer-field';
-import { joinDetails } from '@/features/trips/join-details';
 import { hasNotStarted } from '@/features/trips/trip-rules';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { pickChangedValues } from '@/lib/changed-values';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import { createItinerarySchema, toItineraryValues } from './itinerary-schema';

@@ -5,8 +5,8 @@ import { RouteSummary } from '@/components/route-summary';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import type { Itinerary } from './itinerary-schema';

@@ -4,12 +4,12 @@ import { useFormContext } from 'react-hook-form';
 import { DateTimeField } from '@/components/date-field';
 import { FormDateField } from '@/components/form/form-date-field';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SuggestingField } from '@/components/form/suggesting-field';
 import { useFormField } from '@/components/form/use-form-field';
 import { Card, Divider } from '@/components/ui/card';
 import { useText } from '@/locales/use-text';
 
 import { calculateShiftedEnd, type ItineraryValues } from './itinerary-schema';
-import { SuggestingField } from './suggesting-field';
 import { useBookingDefaults } from './use-booking-defaults';
 
 /** Moving the start moves the end with it, as a calendar does. */

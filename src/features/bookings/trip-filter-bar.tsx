@@ -4,8 +4,8 @@ import { useApiQuery } from '@/api/use-api-query';
 import { useFullList } from '@/api/use-full-list';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Chip } from '@/components/ui/chips';
-import { getMemberName } from '@/features/members/member-name';
 import { TRIP_STATUSES } from '@/features/trips/trip-status';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 
 import { DateFilterChip } from './date-filter-chip';

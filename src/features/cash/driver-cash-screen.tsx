@@ -13,9 +13,10 @@ import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
+import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useMember } from '@/session/use-session';
 
@@ -50,7 +51,7 @@ function BalanceRow({ member, onPress }: { member: Schemas['CashBalance']; onPre
 export function DriverCashScreen({ navigation }: ScreenPropsOf<'DriverCash'>): ReactElement {
   const text = useText().cash;
   const format = useFormat();
-  const isOwner = useMember().role === 'owner';
+  const isOwner = hasAccess(useMember(), 'owner');
   const [searchText, setSearchText] = useState('');
   const { data: summary, error, refetch } = useApiQuery('/cash', {});
   const members = summary?.members.filter(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()));

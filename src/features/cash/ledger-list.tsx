@@ -10,8 +10,8 @@ import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_ICONS, ENTRY_TYPE_STYLES } from '@/features/entries/entry-styles';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { Tone } from '@/theme/use-colors';
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
+import { toInputText } from '@/lib/format-number';
 import { MAX_AMOUNT } from '@/lib/pricing';
 import type { Catalog } from '@/locales/catalogs';
 
@@ -41,7 +42,7 @@ export function createTransferSchema(text: Catalog, type: TransferType): z.ZodTy
 export function getDefaultValues(type: TransferType, balance: string): TransferValues {
   const settlingAmount = { handover: Big(balance), driver_advance: Big(balance).neg(), adjustment: Big(0) }[type];
   return {
-    amount: settlingAmount.gt(0) ? settlingAmount.toFixed(2).replace(/\.00$/, '') : '',
+    amount: settlingAmount.gt(0) ? toInputText(settlingAmount) : '',
     direction: type === 'driver_advance' ? 'increase' : 'decrease',
     note: '',
   };

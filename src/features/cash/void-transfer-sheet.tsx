@@ -5,13 +5,13 @@ import { z } from 'zod';
 
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
+import { createReasonSchema, ReasonField } from '@/components/form/reason-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { createReasonSchema, ReasonField } from '@/features/entries/reason-field';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import type { LedgerRow } from './ledger';

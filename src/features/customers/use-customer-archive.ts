@@ -1,6 +1,6 @@
 import { getQueryKey } from '@/api/query-keys';
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { confirmAction } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
 import { useText } from '@/locales/use-text';
@@ -13,7 +13,7 @@ interface CustomerArchive {
 
 export function useCustomerArchive(customerId: string): CustomerArchive {
   const { customers } = useText();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const path = { id: customerId };
   const update = useApiMutation(
     (api, archived: boolean) => api.patch('/customers/{id}', { path, body: { archived } }),
@@ -22,7 +22,7 @@ export function useCustomerArchive(customerId: string): CustomerArchive {
   const setArchived = (isArchived: boolean): void =>
     update.mutate(isArchived, {
       onSuccess: () => showToast('success', isArchived ? customers.archiveDone : customers.restoreDone),
-      onError: (error) => showToast('error', getErrorMessage(error)),
+      onError: showError,
     });
 
   return {

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { addDays } from '@/lib/time-zone';
 import { useText } from '@/locales/use-text';
 

@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useFormat } from '@/hooks/use-format';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useMember, useOrganization } from '@/session/use-session';
@@ -53,7 +54,7 @@ export function DashboardScreen({ navigation }: ScreenPropsOf<'Dashboard'>): Rea
           onPress={() => navigation.navigate('Profile')}
           className="active:opacity-70"
         >
-          <Avatar name={member.name || (member.email ?? '')} variant="header" />
+          <Avatar name={getMemberName(member)} variant="header" />
         </Pressable>
       }
       headerContent={(query.data || !query.error) && <MonthCard dashboard={query.data} />}

@@ -9,6 +9,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useText } from '@/locales/use-text';
+import { hasAccess } from '@/navigation/access';
 import { useMember } from '@/session/use-session';
 
 interface Step {
@@ -24,7 +25,7 @@ export function FirstSteps({ progress }: { progress: Schemas['FirstSteps'] }): R
   const { common, dashboard } = useText();
   const text = dashboard.firstSteps;
   const { navigate } = useNavigation();
-  const isOwner = useMember().role === 'owner';
+  const isOwner = hasAccess(useMember(), 'owner');
 
   const driverStep: Step = {
     ...text.driver,

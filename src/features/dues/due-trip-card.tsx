@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import { AGE_TONES, countDaysDue, getDueAge } from './due-age';

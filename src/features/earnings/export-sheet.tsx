@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { RowGroup } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { showToast } from '@/components/ui/toast';
 import { useDevice } from '@/device/context';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
@@ -27,7 +26,7 @@ export function ExportSheet({ range, onClose }: { range: DateRange; onClose: () 
   const { common, earnings } = useText();
   const format = useFormat();
   const colors = useColors();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { sharing } = useDevice();
 
   const share = useApiMutation(async (api, kind: ExportKind) => {
@@ -35,7 +34,7 @@ export function ExportSheet({ range, onClose }: { range: DateRange; onClose: () 
     await sharing.shareFile({ fileName: `${kind}_${range.from}_${range.to}.csv`, mimeType: 'text/csv', content });
   });
   const startExport = (kind: ExportKind): void => {
-    if (!share.isPending) share.mutate(kind, { onError: (error) => showToast('error', getErrorMessage(error)) });
+    if (!share.isPending) share.mutate(kind, { onError: showError });
   };
 
   return (

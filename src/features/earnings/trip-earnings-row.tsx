@@ -6,8 +6,8 @@ import type { Schemas } from '@/api/types';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 export function TripEarningsRow({ trip }: { trip: Schemas['TripEarnings'] }): ReactElement {

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { ValueRow } from '@/components/ui/value-row';
+import { formatCoordinates } from '@/features/live-map/format-coordinates';
 import { useFormat } from '@/hooks/use-format';
 import type { Catalog } from '@/locales/catalogs';
 import { useText } from '@/locales/use-text';
@@ -16,8 +17,6 @@ import { useMember } from '@/session/use-session';
 import { canVoidEntry, isRefundedPayment } from './entry-rules';
 import { useEntryDescriber } from './use-entry-describer';
 import { VoidEntrySheet } from './void-entry-sheet';
-
-const COORDINATE_PRECISION = 5;
 
 interface EntryDetailSheetProps {
   trip: Trip;
@@ -66,10 +65,7 @@ export function EntryDetailSheet({ trip, entry, onClose }: EntryDetailSheetProps
           />
         )}
         {entry.lat !== null && entry.lng !== null && (
-          <ValueRow
-            label={sheet.position}
-            value={`${entry.lat.toFixed(COORDINATE_PRECISION)}, ${entry.lng.toFixed(COORDINATE_PRECISION)}`}
-          />
+          <ValueRow label={sheet.position} value={formatCoordinates({ lat: entry.lat, lng: entry.lng })} />
         )}
       </Card>
       {entry.status === 'completed' && trip.signature ? (

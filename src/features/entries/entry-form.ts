@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Trip } from '@/api/types';
 import { createEndOdometerSchema } from '@/features/trips/odometer-rules';
 import { allowBlank, createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
+import { toInputText } from '@/lib/format-number';
 import type { Formatter } from '@/lib/formatter';
 import { MAX_AMOUNT } from '@/lib/pricing';
 import type { Catalog } from '@/locales/catalogs';
@@ -38,7 +39,7 @@ export interface EntrySubmission {
 function getDefaultAmount(type: AddedEntryType, trip: Trip): string {
   const settlingAmount = type === 'refund' ? Big(trip.balance_due).neg() : Big(trip.balance_due);
   const isSettlement = type === 'payment' || type === 'refund';
-  return isSettlement && settlingAmount.gt(0) ? settlingAmount.toFixed(2).replace(/\.00$/, '') : '';
+  return isSettlement && settlingAmount.gt(0) ? toInputText(settlingAmount) : '';
 }
 
 export function getDefaultEntryValues(type: AddedEntryType, trip: Trip, memberId: string): EntryFormValues {

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text';
 import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
 import { RejectionNotice } from '@/features/sync/rejection-notice';
 import { SyncMark } from '@/features/sync/sync-mark';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { isRejectedEntry, type TimelineEntry } from '@/outbox/overlay-timeline';
 

@@ -4,15 +4,15 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Trip } from '@/api/types';
+import { createReasonSchema, ReasonField } from '@/components/form/reason-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { TimelineEntry } from '@/outbox/use-timeline';
 import { useTripActions } from '@/outbox/use-trip-actions';
 
-import { createReasonSchema, ReasonField } from './reason-field';
 import { useEntryDescriber } from './use-entry-describer';
 import { useOutboxSubmit } from './use-outbox-submit';
 

@@ -12,6 +12,7 @@ import { SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { TripStatusBadge } from '@/features/trips/trip-status-badge';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 function OpenTrips({ trips }: { trips: Schemas['Trip'][] }): ReactElement {
@@ -33,7 +34,7 @@ function OpenTrips({ trips }: { trips: Schemas['Trip'][] }): ReactElement {
           <Row
             key={trip.id}
             title={labels.route(trip.pickup, trip.drop)}
-            subtitle={`${trip.number} · ${format.dateTime(trip.start_at)}`}
+            subtitle={joinDetails(trip.number, format.dateTime(trip.start_at))}
             trailing={<TripStatusBadge trip={trip} />}
           />
         ))}

@@ -8,8 +8,9 @@ import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getMemberName } from '@/features/members/member-name';
 import { MemberPhoneRow } from '@/features/members/member-phone-row';
+import { joinDetails } from '@/lib/join-details';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
@@ -31,7 +32,7 @@ export function DriverDetailScreen({ route, navigation }: ScreenPropsOf<'DriverD
   return (
     <Screen
       title={query.data ? getMemberName(query.data) : labels.title}
-      subtitle={query.data && `${common.roles[query.data.role]} · ${members.statuses[query.data.status]}`}
+      subtitle={query.data && joinDetails(common.roles[query.data.role], members.statuses[query.data.status])}
     >
       <QueryView query={query}>
         {(driver) => (

@@ -9,9 +9,9 @@ import { FormDateField } from '@/components/form/form-date-field';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { getMemberName } from '@/features/members/member-name';
 import { useUpdateMember } from '@/features/members/use-update-member';
 import { allowBlank, createTextSchema } from '@/lib/field-schemas';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 
 export function LicenceSheet({ driver, onClose }: { driver: Member; onClose: () => void }): ReactElement {

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SectionHeader } from '@/components/ui/section-header';
 import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
@@ -72,7 +73,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenPropsOf<'Vehicl
   return (
     <Screen
       title={query.data?.reg_no ?? labels.title}
-      subtitle={query.data && `${query.data.type} · ${common.seats(query.data.seats)}`}
+      subtitle={query.data && joinDetails(query.data.type, common.seats(query.data.seats))}
       actions={query.data && <IconButton icon="edit" variant="header" label={labels.edit} onPress={editVehicle} />}
       headerContent={
         query.data && <HeaderFigure label={labels.odometer} value={format.distance(query.data.odometer_km)} />

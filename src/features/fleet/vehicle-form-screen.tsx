@@ -6,9 +6,8 @@ import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
 import { useApiQuery } from '@/api/use-api-query';
 import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
+import { FormLoader } from '@/components/form/form-loader';
 import { FormScreen } from '@/components/form/form-screen';
-import { QueryView } from '@/components/query-view';
-import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { useRecordForm } from '@/hooks/use-record-form';
@@ -72,11 +71,10 @@ function VehicleForm({ vehicle }: { vehicle?: Schemas['Vehicle'] }): ReactElemen
 function EditVehicleForm({ vehicleId }: { vehicleId: string }): ReactElement {
   const labels = useText().fleet.vehicles;
   const query = useApiQuery('/vehicles/{id}', { path: { id: vehicleId } });
-  if (query.data) return <VehicleForm vehicle={query.data} />;
   return (
-    <Screen title={labels.edit}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormLoader title={labels.edit} query={query}>
+      {(vehicle) => <VehicleForm vehicle={vehicle} />}
+    </FormLoader>
   );
 }
 

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/ui/card';
 import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import { DueDocumentBadges } from './due-document-badges';
@@ -21,7 +22,7 @@ function VehicleRow({ vehicle }: { vehicle: Schemas['Vehicle'] }): ReactElement 
     <RowGroup>
       <Row
         title={vehicle.reg_no}
-        subtitle={[vehicle.type, common.seats(vehicle.seats), format.distance(vehicle.odometer_km)].join(' · ')}
+        subtitle={joinDetails(vehicle.type, common.seats(vehicle.seats), format.distance(vehicle.odometer_km))}
         icon="directions-car"
         tone={vehicle.active ? 'primary' : 'muted'}
         trailing={vehicle.active ? undefined : <Badge tone="muted" label={fleet.vehicles.inactive} />}

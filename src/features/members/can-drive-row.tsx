@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { Member } from '@/api/types';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { DeactivationSheet } from '@/features/fleet/deactivation-sheet';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 
-import { getMemberName } from './member-name';
 import { useUpdateMember } from './use-update-member';
 
 /** Makes an Owner or Admin assignable. Turning it off unassigns their trips, so it shows those first. */

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import type { Member } from '@/api/types';
 import { Button } from '@/components/ui/button';
 import { DeactivationSheet } from '@/features/fleet/deactivation-sheet';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 
-import { getMemberName } from './member-name';
 import { useUpdateMember } from './use-update-member';
 
 export function MemberActivationButton({ member }: { member: Member }): ReactElement {

@@ -11,6 +11,8 @@ import { RowGroup } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { joinDetails } from '@/lib/join-details';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useMember } from '@/session/use-session';
@@ -19,7 +21,6 @@ import { CanDriveRow } from './can-drive-row';
 import { InvitationCard } from './invitation-card';
 import { MemberActivationButton } from './member-activation-button';
 import { MemberDetailsSheet } from './member-details-sheet';
-import { getMemberName } from './member-name';
 import { MemberPhoneRow } from './member-phone-row';
 import { RoleRow } from './role-row';
 
@@ -78,7 +79,7 @@ export function MemberDetailScreen({ route }: ScreenPropsOf<'MemberDetail'>): Re
   return (
     <Screen
       title={query.data ? getMemberName(query.data) : members.detail.title}
-      subtitle={query.data && `${common.roles[query.data.role]} · ${members.statuses[query.data.status]}`}
+      subtitle={query.data && joinDetails(common.roles[query.data.role], members.statuses[query.data.status])}
       actions={
         query.data && (
           <IconButton icon="edit" variant="header" label={members.detail.edit} onPress={() => setIsEditing(true)} />

@@ -8,9 +8,8 @@ import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { allowEmpty } from '@/lib/allow-empty';
 import { pickChangedValues } from '@/lib/changed-values';
-import { createEmailSchema, createPhoneSchema } from '@/lib/field-schemas';
+import { allowEmpty, createEmailSchema, createPhoneSchema } from '@/lib/field-schemas';
 import { useText } from '@/locales/use-text';
 
 import { createMemberNameSchema } from './member-fields';

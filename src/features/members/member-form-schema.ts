@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { Member, RequestBody } from '@/api/types';
-import { allowEmpty } from '@/lib/allow-empty';
-import { createEmailSchema, createPhoneSchema } from '@/lib/field-schemas';
+import { allowEmpty, createEmailSchema, createPhoneSchema } from '@/lib/field-schemas';
 import type { Catalog } from '@/locales/catalogs';
 
 import { createMemberNameSchema, ROLES } from './member-fields';

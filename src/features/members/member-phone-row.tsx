@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import type { Member } from '@/api/types';
 import { CallButton } from '@/components/call-button';
 import { Row } from '@/components/ui/row';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
-
-import { getMemberName } from './member-name';
 
 export function MemberPhoneRow({ member }: { member: Member }): ReactElement {
   const { members } = useText();

@@ -5,10 +5,9 @@ import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import { useMember } from '@/session/use-session';
-
-import { getMemberName } from './member-name';
 
 const STATUS_TONES = { invited: 'warning', active: 'success', deactivated: 'muted' } as const;
 

@@ -11,6 +11,7 @@ import { NoMatchState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { useSearch } from '@/hooks/use-search';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
@@ -29,7 +30,7 @@ export function MembersScreen({ navigation }: ScreenPropsOf<'Members'>): ReactEl
 
   const describeMember = ({ role, name, email }: Member): string =>
     // Without a name, the e-mail address is already the title.
-    name ? `${common.roles[role]} · ${email ?? members.noEmail}` : common.roles[role];
+    joinDetails(common.roles[role], name && (email ?? members.noEmail));
 
   return (
     <Screen

@@ -5,12 +5,12 @@ import type { Member } from '@/api/types';
 import { confirmAction } from '@/components/ui/dialog';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Row } from '@/components/ui/row';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import { useMember } from '@/session/use-session';
 import { useColors } from '@/theme/use-colors';
 
 import { ROLE_ICONS, ROLES } from './member-fields';
-import { getMemberName } from './member-name';
 import { useUpdateMember } from './use-update-member';
 
 export function RoleRow({ member }: { member: Member }): ReactElement {

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { getMemberName } from '@/features/members/member-name';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useMember, useOrganization } from '@/session/use-session';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { CallButton } from '@/components/call-button';
+import { FigureRow, type Figure } from '@/components/figure-row';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
-import { FigureRow, type Figure } from '@/features/trips/figure-row';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useText } from '@/locales/use-text';

@@ -6,9 +6,9 @@ import type { Trip } from '@/api/types';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { TripRoute } from '@/features/trips/trip-route';
 import { TripStatusBadge } from '@/features/trips/trip-status-badge';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 /** A trip in My Trips. `children` go below the part that opens the trip, so they may be controls. */

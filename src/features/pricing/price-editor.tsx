@@ -13,12 +13,13 @@ import { Text } from '@/components/ui/text';
 import { RateShortcuts } from '@/features/rates/rate-shortcuts';
 import { isSameRate } from '@/features/rates/saved-rates';
 import { useFormat } from '@/hooks/use-format';
+import { toInputText } from '@/lib/format-number';
 import { parseDecimal } from '@/lib/parse-decimal';
 import { useText } from '@/locales/use-text';
 
 import { LineEditor } from './line-editor';
 import { LiveBreakdown } from './live-totals';
-import { MAX_LINE_COUNT, toInputText, type PriceValues } from './price-schema';
+import { MAX_LINE_COUNT, type PriceValues } from './price-schema';
 
 /** The error of the lines as a whole. It has no input to focus, so a submission scrolls it into view. */
 function ItemsError(): ReactElement | null {
@@ -56,7 +57,7 @@ export function PriceEditor({ vehicleType }: { vehicleType: string }): ReactElem
     const lines = getValues('items');
     const index = lines.findIndex((line) => isSameRate(line, savedRate));
     const qty = parseDecimal(lines[index]?.qty ?? '').value;
-    if (qty) setValue(`items.${index}.qty`, Big(qty).plus(1).toFixed(), { shouldDirty: true });
+    if (qty) setValue(`items.${index}.qty`, toInputText(Big(qty).plus(1)), { shouldDirty: true });
     else append({ description: savedRate.description, qty: '1', rate: toInputText(savedRate.rate) });
   };
 

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 
 import { allowBlank, createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
+import { toInputText } from '@/lib/format-number';
 import { findPriceViolation, MAX_AMOUNT, MAX_TAX_PCT, type PriceInput } from '@/lib/pricing';
 import type { Catalog } from '@/locales/catalogs';
 
@@ -50,11 +51,6 @@ export function createPriceSchema(text: Catalog): z.ZodType<PriceValues, PriceVa
       const field = findPriceViolation(price);
       if (field) context.addIssue({ code: 'custom', path: [field], message: messages.outOfRange[field] });
     });
-}
-
-/** Drops the API's trailing zeros: 1500.00 becomes 1500. */
-export function toInputText(decimal: string): string {
-  return Big(decimal).toFixed();
 }
 
 export function toPriceValues(price: Omit<PriceInput, 'items'> & { items: readonly LineValues[] }): PriceValues {

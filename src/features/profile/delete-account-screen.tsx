@@ -15,9 +15,9 @@ import { confirmAction } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { showToast } from '@/components/ui/toast';
-import { useProfile } from '@/features/auth/use-profile';
 import { useText } from '@/locales/use-text';
 import { useOutboxSummary } from '@/outbox/use-outbox';
+import { useProfile } from '@/session/use-profile';
 import { useSessionActions } from '@/session/use-session';
 
 type Departure = Schemas['Departure'];

@@ -8,13 +8,13 @@ import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
-import { useProfile } from '@/features/auth/use-profile';
 import { LocationSharingRow } from '@/features/location/location-sharing-row';
-import { getMemberName } from '@/features/members/member-name';
+import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
 import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useOutboxSummary } from '@/outbox/use-outbox';
+import { useProfile } from '@/session/use-profile';
 import { useMember, useOrganization } from '@/session/use-session';
 
 import { LanguageRow } from './language-row';

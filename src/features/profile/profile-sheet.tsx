@@ -11,8 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { createMemberNameSchema } from '@/features/members/member-fields';
-import { allowEmpty } from '@/lib/allow-empty';
-import { createPhoneSchema } from '@/lib/field-schemas';
+import { allowEmpty, createPhoneSchema } from '@/lib/field-schemas';
 import { useText } from '@/locales/use-text';
 import { useMember, useSessionActions } from '@/session/use-session';
 

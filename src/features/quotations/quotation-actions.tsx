@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Button } from '@/components/ui/button';
 import { confirmAction } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
@@ -24,17 +24,16 @@ const STATUS_BUTTONS = {
 
 function StatusButton({ id, status }: StatusChange): ReactElement {
   const { quotations } = useText();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const change = useStatusChange();
   const { labelKey, ...appearance } = STATUS_BUTTONS[status];
 
   // The new status unmounts this button, which would drop callbacks passed to `mutate`.
   const changeStatus = async (): Promise<void> => {
     if (status === 'rejected' && !(await confirmAction({ ...quotations.rejectDialog, isDestructive: true }))) return;
-    await change.mutateAsync({ id, status }).then(
-      () => showToast('success', quotations.statusChanged[status]),
-      (error) => showToast('error', getErrorMessage(error)),
-    );
+    await change
+      .mutateAsync({ id, status })
+      .then(() => showToast('success', quotations.statusChanged[status]), showError);
   };
 
   return (
@@ -51,7 +50,7 @@ function StatusButton({ id, status }: StatusChange): ReactElement {
 function ConvertButton({ quotation }: QuotationProps): ReactElement {
   const { quotations, bookings } = useText();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const isAccepted = quotation.status === 'accepted';
   const conversion = useTripMutation((api) =>
     api.post('/quotations/{id}/convert', { path: { id: quotation.id }, body: { confirm_unaccepted: !isAccepted } }),
@@ -64,7 +63,7 @@ function ConvertButton({ quotation }: QuotationProps): ReactElement {
         showToast('success', bookings.booked(trip.number));
         navigation.navigate('TripDetail', { tripId: trip.id });
       },
-      onError: (error) => showToast('error', getErrorMessage(error)),
+      onError: showError,
     });
   };
 

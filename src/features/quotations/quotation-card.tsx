@@ -6,8 +6,8 @@ import type { Schemas } from '@/api/types';
 import { RouteSummary } from '@/components/route-summary';
 import { Card, Divider } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 
 import { QuotationStatusBadge } from './quotation-status-badge';
 import { useValidityDescriber } from './use-validity-describer';

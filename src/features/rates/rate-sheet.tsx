@@ -4,26 +4,27 @@ import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SuggestingField } from '@/components/form/suggesting-field';
 import { Button } from '@/components/ui/button';
 import { confirmAction } from '@/components/ui/dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { createVehicleTypeSchema } from '@/features/bookings/itinerary-schema';
-import { SuggestingField } from '@/features/bookings/suggesting-field';
 import { useBookingDefaults } from '@/features/bookings/use-booking-defaults';
-import { createLineSchema, toInputText } from '@/features/pricing/price-schema';
+import { createLineSchema } from '@/features/pricing/price-schema';
 import { useFormat } from '@/hooks/use-format';
 import { allowBlank } from '@/lib/field-schemas';
+import { toInputText } from '@/lib/format-number';
 import { useText } from '@/locales/use-text';
 
 type SavedRate = Schemas['SavedRate'];
 
 function DeleteRateButton({ savedRate, onDeleted }: { savedRate: SavedRate; onDeleted: () => void }): ReactElement {
   const { rates } = useText();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const deletion = useApiMutation((api) => api.delete('/saved-rates/{id}', { path: { id: savedRate.id } }));
 
   const deleteRate = async (): Promise<void> => {
@@ -33,7 +34,7 @@ function DeleteRateButton({ savedRate, onDeleted }: { savedRate: SavedRate; onDe
         showToast('success', rates.deleted);
         onDeleted();
       },
-      onError: (error) => showToast('error', getErrorMessage(error)),
+      onError: showError,
     });
   };
 

@@ -7,8 +7,8 @@ import { ChipRow } from '@/components/ui/chip-row';
 import { Chip } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import { selectRatesForVehicle } from './saved-rates';

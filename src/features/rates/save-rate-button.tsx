@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useApiMutation } from '@/api/use-api-mutation';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { useFullList } from '@/api/use-full-list';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
@@ -17,7 +17,7 @@ interface Line {
 /** Adds a parsed line to the saved rates. It is hidden when the line is already one of them. */
 export function SaveRateButton({ line }: { line: Line }): ReactElement | null {
   const { rates } = useText();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const savedRates = useFullList('/saved-rates');
   const save = useApiMutation((api, { description, rate }: Line, clientId) =>
     api.post('/saved-rates', { body: { description, rate, client_id: clientId } }),
@@ -33,7 +33,7 @@ export function SaveRateButton({ line }: { line: Line }): ReactElement | null {
       onPress={() =>
         save.mutate(line, {
           onSuccess: () => showToast('success', rates.saved),
-          onError: (error) => showToast('error', getErrorMessage(error)),
+          onError: showError,
         })
       }
     />

@@ -1,6 +1,6 @@
 import type { Schemas, Trip } from '@/api/types';
-import { getMemberName } from '@/features/members/member-name';
-import { joinDetails } from '@/features/trips/join-details';
+import { joinDetails } from '@/lib/join-details';
+import { getMemberName } from '@/lib/member-name';
 import type { Catalog } from '@/locales/catalogs';
 
 export type ResourceKind = 'vehicles' | 'drivers';

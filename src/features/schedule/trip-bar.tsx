@@ -6,10 +6,10 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import type { Trip } from '@/api/types';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/features/trips/join-details';
 import { TRIP_STATUS_STYLES } from '@/features/trips/trip-status';
 import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { useColors } from '@/theme/use-colors';
 

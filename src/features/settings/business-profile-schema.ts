@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { Organization } from '@/api/types';
-import { allowEmpty } from '@/lib/allow-empty';
-import { createDecimalSchema, createPhoneSchema, createTextSchema } from '@/lib/field-schemas';
+import { allowEmpty, createDecimalSchema, createPhoneSchema, createTextSchema } from '@/lib/field-schemas';
 import type { Catalog } from '@/locales/catalogs';
 
 import { createGstinSchema, getGstinStateCode, getStateName } from './gst';

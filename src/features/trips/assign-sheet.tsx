@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 import { AssignmentList } from './assignment-list';
@@ -23,7 +24,6 @@ import {
   type AssignmentOption,
   type ResourceKind,
 } from './assignment-options';
-import { joinDetails } from './join-details';
 import { useTripMutation } from './use-trip-mutation';
 
 const RESOURCE_KINDS = ['driver', 'vehicle'] as const;

@@ -1,8 +1,7 @@
 import type { ResponseBody, Trip } from '@/api/types';
 import type { Formatter } from '@/lib/formatter';
+import { joinDetails } from '@/lib/join-details';
 import type { Catalog } from '@/locales/catalogs';
-
-import { joinDetails } from './join-details';
 
 type Availability = ResponseBody<'get', '/trips/{id}/availability'>;
 type Conflict = NonNullable<Availability['drivers'][number]['conflict']>;

@@ -1,10 +1,9 @@
 import Big from 'big.js';
 
 import type { Trip } from '@/api/types';
+import type { Figure } from '@/components/figure-row';
 import type { Formatter } from '@/lib/formatter';
 import type { Catalog } from '@/locales/catalogs';
-
-import type { Figure } from './figure-row';
 
 /** Returns the balance as users read it: an overpayment is a positive credit. */
 export function describeBalance(trip: Trip, { trips: { money } }: Catalog, format: Formatter): Figure {

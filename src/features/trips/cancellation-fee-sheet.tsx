@@ -9,9 +9,9 @@ import { FormFigureField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
-import { toInputText } from '@/features/pricing/price-schema';
 import { useFormat } from '@/hooks/use-format';
 import { createDecimalSchema } from '@/lib/field-schemas';
+import { toInputText } from '@/lib/format-number';
 import { MAX_AMOUNT } from '@/lib/pricing';
 import { useText } from '@/locales/use-text';
 

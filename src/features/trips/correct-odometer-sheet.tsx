@@ -6,11 +6,11 @@ import { z } from 'zod';
 import type { Trip } from '@/api/types';
 import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
 import { FormFigureField } from '@/components/form/form-text-field';
+import { createReasonSchema, ReasonField } from '@/components/form/reason-field';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chips';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
-import { createReasonSchema, ReasonField } from '@/features/entries/reason-field';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 

@@ -16,11 +16,11 @@ import { EntrySheet } from '@/features/entries/entry-sheet';
 import { applyDraft, FormPhotoField, type FormDraft } from '@/features/entries/form-photo-field';
 import { useOutboxSubmit } from '@/features/entries/use-outbox-submit';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { useTripActions } from '@/outbox/use-trip-actions';
 
 import { DistancePreview } from './distance-preview';
-import { joinDetails } from './join-details';
 import { calculateDistanceKm, createEndOdometerSchema } from './odometer-rules';
 import { useOnBehalfText } from './use-on-behalf-text';
 

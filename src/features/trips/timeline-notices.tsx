@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
+import { FigureRow } from '@/components/figure-row';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { LocationBanner } from '@/features/location/location-banner';
@@ -12,7 +13,6 @@ import { useMember } from '@/session/use-session';
 
 import { describeWarning } from './assignment-options';
 import { describeBalance } from './balance';
-import { FigureRow } from './figure-row';
 import { hasNotStarted } from './trip-rules';
 import { isOverdue } from './trip-status';
 

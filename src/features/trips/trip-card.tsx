@@ -9,10 +9,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { PositionStatus } from '@/features/live-map/position-status';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { useTripOverlay } from '@/outbox/use-trip';
 
-import { joinDetails } from './join-details';
 import { TripRoute } from './trip-route';
 import { TripStatusBadge } from './trip-status-badge';
 

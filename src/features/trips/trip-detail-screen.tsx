@@ -8,6 +8,7 @@ import type { FormDraft } from '@/features/entries/form-photo-field';
 import { TripMap } from '@/features/live-map/trip-map';
 import { useRecoveredDraft } from '@/features/photos/use-recovered-draft';
 import { PendingSyncChip } from '@/features/sync/pending-sync-chip';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
@@ -15,7 +16,6 @@ import { useTrip } from '@/outbox/use-trip';
 import { useMember } from '@/session/use-session';
 import { ColorSchemeContext } from '@/theme/use-colors';
 
-import { joinDetails } from './join-details';
 import { MoneyTab } from './money-tab';
 import { OpenSheet, type TripSheetName } from './open-sheet';
 import { TimelineTab } from './timeline-tab';

@@ -5,10 +5,10 @@ import type { Trip } from '@/api/types';
 import { CallButton } from '@/components/call-button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { useMember } from '@/session/use-session';
 
-import { joinDetails } from './join-details';
 import { TripRoute } from './trip-route';
 
 /** Below this height, measured in text-scaled points, the full header would leave too little room for the tabs. */

@@ -1,5 +1,5 @@
-import type { Profile } from '@/session/session-storage';
-import { useSession } from '@/session/use-session';
+import type { Profile } from './session-storage';
+import { useSession } from './use-session';
 
 /** Returns the signed-in user and their memberships, whether or not an organization is open. */
 export function useProfile(): Profile {

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { FormFieldProps } from '@/components/form/use-form-field';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Chip } from '@/components/ui/chips';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+
+import type { FormFieldProps } from './use-form-field';
 
 const MAX_SUGGESTION_COUNT = 8;
 

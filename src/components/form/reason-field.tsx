@@ -3,12 +3,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
 
-import { FormTextField } from '@/components/form/form-text-field';
-import type { FormFieldProps } from '@/components/form/use-form-field';
 import { ChipGroup } from '@/components/ui/chips';
 import { createTextSchema } from '@/lib/field-schemas';
 import type { Catalog } from '@/locales/catalogs';
 import { useText } from '@/locales/use-text';
+
+import { FormTextField } from './form-text-field';
+import type { FormFieldProps } from './use-form-field';
 
 const MAX_REASON_LENGTH = 500;
 
