@@ -33,6 +33,7 @@ CREATE TABLE members (
     location_sharing boolean NOT NULL DEFAULT true,
     licence_no       text,
     licence_expiry   date,
+    anonymized       boolean NOT NULL DEFAULT false,
     created_at       timestamptz NOT NULL DEFAULT now(),
     UNIQUE (org_id, id),
     CONSTRAINT members_client_id_key UNIQUE (org_id, client_id),

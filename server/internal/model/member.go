@@ -54,7 +54,9 @@ type Member struct {
 	LocationSharing bool
 	LicenceNo       *string
 	LicenceExpiry   *Date
-	CreatedAt       time.Time
+	// Anonymized is set when the person deleted their account. The row stays for the records that refer to it.
+	Anonymized bool
+	CreatedAt  time.Time
 }
 
 // IsAssignable reports whether the member can be made a trip's driver.

@@ -108,7 +108,7 @@ func lockMemberships(tx *gorm.DB, userID uuid.UUID) (map[uuid.UUID]model.Member,
 // anonymizeMember keeps the row, which the organization's trips and money refer to, and erases the person from it.
 func (s Service) anonymizeMember(tx *gorm.DB, member model.Member) error {
 	anonymous := model.Member{
-		ID: member.ID, OrgID: member.OrgID, Name: anonymousName,
+		ID: member.ID, OrgID: member.OrgID, Name: anonymousName, Anonymized: true,
 		Role: model.RoleDriver, Status: model.MemberDeactivated, CreatedAt: member.CreatedAt,
 	}
 	if err := database.UpdateRow(tx, &anonymous); err != nil {

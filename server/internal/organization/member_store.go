@@ -22,7 +22,7 @@ var memberOrder = database.Order[model.Member]{
 // ListMembers returns members by name.
 func (s Service) ListMembers(ctx context.Context, actor model.Actor, input ListMembersInput) (database.Page[Member], error) {
 	// GORM skips the zero fields of a struct condition, which here are the absent filters.
-	query := s.DB.WithContext(ctx).Where("org_id = ?", actor.OrgID).Where(model.Member{Status: input.Status, Role: input.Role})
+	query := s.DB.WithContext(ctx).Where("org_id = ? AND NOT anonymized", actor.OrgID).Where(model.Member{Status: input.Status, Role: input.Role})
 	if text := strings.TrimSpace(input.Query); text != "" {
 		query = query.Where("concat_ws(' ', name, email, phone, regexp_replace(phone, '[^0-9]', '', 'g')) ILIKE ?", database.BuildContainsPattern(text))
 	}

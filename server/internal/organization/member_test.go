@@ -197,3 +197,13 @@ func TestInvalidPhoneIsNamed(t *testing.T) {
 	owner.Patch(getMemberPath(owner.Member.ID), body).RequireFieldError("phone")
 	owner.Post("/members", testutil.Merge(body, testutil.Object{"name": "Ravi", "role": "driver"})).RequireFieldError("phone")
 }
+
+func TestDeletedAccountLeavesListAndCannotBeReactivated(t *testing.T) {
+	owner := testutil.NewServer(t).CreateOwner()
+	driver := owner.AddMember(model.RoleDriver)
+
+	driver.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, testutil.ListItems[organization.Member](owner, "/members?role=driver"))
+	owner.Patch(getMemberPath(driver.Member.ID), testutil.Object{"status": "active"}).RequireProblem(http.StatusNotFound, "not_found")
+}

@@ -21,6 +21,9 @@ func (s Service) UpdateMember(ctx context.Context, actor model.Actor, id uuid.UU
 		if err != nil {
 			return Member{}, err
 		}
+		if before.Anonymized {
+			return Member{}, apierror.NotFound.New("member %s has deleted their account", id)
+		}
 		if err := checkMayUpdate(tx, actor, before, request); err != nil {
 			return Member{}, err
 		}
