@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useRefresh } from '@/hooks/use-refresh';
 import type { TimelineEntry } from '@/outbox/use-timeline';
 
+import { ArrivalHighlight } from './arrival-highlight';
 import { EntryDetailSheet } from './entry-detail-sheet';
 import { EntryRow } from './entry-row';
 import type { EntrySection } from './entry-sections';
@@ -65,6 +66,7 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const refresh = useRefresh(onRefresh);
   const items = useMemo(() => flattenSections(sections), [sections]);
+  const [shownKeys] = useState(() => new Set(items.map((item) => item.key)));
   const [openClientId, setOpenClientId] = useState<string | null>(null);
   const openItem = items.find((item) => item.key === openClientId);
 
@@ -72,12 +74,14 @@ export function EntryList({
     item.kind === 'heading' ? (
       <SectionHeading section={item.section} isProminent={variant === 'ledger'} />
     ) : (
-      <EntryRow
-        entry={item.entry}
-        hasRail={variant === 'timeline' && !item.isLast}
-        showsDate={variant === 'ledger'}
-        onPress={(entry) => setOpenClientId(entry.client_id)}
-      />
+      <ArrivalHighlight itemKey={item.key} shownKeys={shownKeys}>
+        <EntryRow
+          entry={item.entry}
+          hasRail={variant === 'timeline' && !item.isLast}
+          showsDate={variant === 'ledger'}
+          onPress={(entry) => setOpenClientId(entry.client_id)}
+        />
+      </ArrivalHighlight>
     );
 
   return (

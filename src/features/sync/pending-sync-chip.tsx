@@ -6,12 +6,16 @@ import { Badge } from '@/components/ui/badge';
 import { useText } from '@/locales/use-text';
 import { useOutboxSummary } from '@/outbox/use-outbox';
 
+import { SYNCED_NOTICE_DURATION_MS, SyncedNotice } from './synced-notice';
+import { useHasJustSynced } from './use-has-just-synced';
+
 /** Counts what has not reached the server, and opens the sync screen. */
 export function PendingSyncChip(): ReactElement | null {
   const { sync } = useText();
   const navigation = useNavigation();
   const { pendingCount, rejectedCount, totalCount } = useOutboxSummary();
-  if (totalCount === 0) return null;
+  const hasJustSynced = useHasJustSynced(SYNCED_NOTICE_DURATION_MS);
+  if (totalCount === 0) return hasJustSynced ? <SyncedNotice /> : null;
 
   return (
     <Pressable
