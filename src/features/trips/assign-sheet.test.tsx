@@ -88,8 +88,19 @@ it('returns the trip to unassigned when its driver is removed', async () => {
   expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
 });
 
-it('says where to add a driver when there is none', async () => {
+it('leads to the member form when there is no driver', async () => {
   await openAssignSheet({ drivers: [] });
 
-  expect(await screen.findByText('No drivers yet')).toBeOnTheScreen();
+  await pressButton('Add driver');
+
+  expect(await screen.findByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
+});
+
+it('leads to the vehicle form when there is no vehicle', async () => {
+  await openAssignSheet({ vehicles: [] });
+  await pressButton(/Ramesh Yadav/, 'radio');
+
+  await pressButton('Add vehicle');
+
+  expect(await screen.findByRole('button', { name: 'Save vehicle' })).toBeOnTheScreen();
 });

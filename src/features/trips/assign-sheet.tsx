@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -14,6 +15,8 @@ import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
+import { hasAccess } from '@/navigation/access';
+import { useMember } from '@/session/use-session';
 
 import { AssignmentList } from './assignment-list';
 import {
@@ -85,6 +88,8 @@ interface AssignSheetProps {
 export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetProps): ReactElement {
   const text = useText();
   const format = useFormat();
+  const navigation = useNavigation();
+  const isOwner = hasAccess(useMember(), 'owner');
   const showError = useErrorToast();
   const { assign } = text.trips;
   const path = { id: trip.id };
@@ -113,6 +118,12 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
     setChoices({ ...choices, [activeKind]: id });
     const isFreeDriver = options?.driver.some((option) => option.id === id && !option.conflict);
     if (isFreeDriver && !(vehicleId ?? trip.vehicle_id)) setActiveKind('vehicle');
+  }
+
+  function openResourceForm(): void {
+    onClose();
+    if (activeKind === 'driver') navigation.navigate('MemberForm', { role: 'driver' });
+    else navigation.navigate('VehicleForm');
   }
 
   function submit(): void {
@@ -161,6 +172,7 @@ export function AssignSheet({ trip, driverId, vehicleId, onClose }: AssignSheetP
             options={optionsByKind[activeKind]}
             selectedId={selection[activeKind]}
             onSelect={selectOption}
+            onAdd={activeKind === 'vehicle' || isOwner ? openResourceForm : undefined}
           />
         )}
       </QueryView>

@@ -71,14 +71,27 @@ interface AssignmentListProps {
   options: AssignmentOption[];
   selectedId: string | null;
   onSelect: (id: string | null) => void;
+  /** Offered when there are no options. Absent when the member may not add this kind. */
+  onAdd?: () => void;
 }
 
 /** The drivers or the vehicles to choose from, followed by the choice of none. */
-export function AssignmentList({ kind, options, selectedId, onSelect }: AssignmentListProps): ReactElement {
-  const labels = useText().trips.assign[kind];
+export function AssignmentList({ kind, options, selectedId, onSelect, onAdd }: AssignmentListProps): ReactElement {
+  const { trips, fleet } = useText();
+  const labels = trips.assign[kind];
   const [query, setQuery] = useState('');
   const icon = kind === 'driver' ? 'person' : 'directions-car';
-  if (options.length === 0) return <EmptyState icon={icon} title={labels.empty} message={labels.emptyMessage} />;
+  if (options.length === 0) {
+    const addLabel = kind === 'driver' ? fleet.drivers.add : fleet.vehicles.add;
+    return (
+      <EmptyState
+        icon={icon}
+        title={labels.empty}
+        message={onAdd ? undefined : fleet.drivers.emptyForAdminMessage}
+        action={onAdd && { label: addLabel, icon: 'add', onPress: onAdd }}
+      />
+    );
+  }
 
   const matchingOptions = options.filter(({ name, description }) =>
     normalizeForSearch(name + description).includes(normalizeForSearch(query)),
