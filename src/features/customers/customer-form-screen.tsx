@@ -65,7 +65,7 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
       title={customer ? customers.editCustomer : customers.newCustomer}
       footer={<Button label={customers.save} isLoading={save.isPending} onPress={submitForm} />}
     >
-      <FormTextField control={control} name="name" label={customers.name} kind="name" />
+      <FormTextField control={control} name="name" label={customers.name} kind="name" autoFocus={!customer} />
       <FormTextField control={control} name="phone" label={customers.phone} kind="phone" autoComplete="off" />
       <DuplicatePhoneWarning phoneInput={phoneInput} customerId={customer?.id} />
       <FormTextField {...optionalProps} name="email" label={customers.email} kind="email" autoComplete="off" />

@@ -27,11 +27,11 @@ interface NewCustomerSheetProps {
 export function NewCustomerSheet({ searchText, onCreated, onClose }: NewCustomerSheetProps): ReactElement {
   const text = useText();
   const { customers } = text;
+  const isPhone = PHONE_CHARACTERS.test(searchText);
+  const hasName = searchText !== '' && !isPhone;
   const form = useForm({
     resolver: zodResolver(createContactSchema(text)),
-    defaultValues: PHONE_CHARACTERS.test(searchText)
-      ? { name: '', phone: searchText }
-      : { name: searchText, phone: '' },
+    defaultValues: isPhone ? { name: '', phone: searchText } : { name: searchText, phone: '' },
   });
   const { control } = form;
   const phoneInput = useWatch({ control, name: 'phone' });
@@ -56,8 +56,15 @@ export function NewCustomerSheet({ searchText, onCreated, onClose }: NewCustomer
       onClose={onClose}
       footer={<Button label={customers.save} isLoading={save.isPending} onPress={submitForm} />}
     >
-      <FormTextField control={control} name="name" label={customers.name} kind="name" />
-      <FormTextField control={control} name="phone" label={customers.phone} kind="phone" autoComplete="off" />
+      <FormTextField control={control} name="name" label={customers.name} kind="name" autoFocus={!hasName} />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={customers.phone}
+        kind="phone"
+        autoComplete="off"
+        autoFocus={hasName}
+      />
       <DuplicatePhoneWarning phoneInput={phoneInput} />
     </Sheet>
   );

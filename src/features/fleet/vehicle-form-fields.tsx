@@ -22,10 +22,11 @@ export function VehicleFormFields({
   const { fleet, common } = useText();
   const labels = fleet.vehicles;
   const { control } = form;
+  const isNew = !form.formState.defaultValues?.reg_no;
   const selectedType = useWatch({ control, name: 'type' });
   return (
     <>
-      <FormTextField control={control} name="reg_no" kind="identifier" label={labels.regNo} />
+      <FormTextField control={control} name="reg_no" kind="identifier" label={labels.regNo} autoFocus={isNew} />
       <View className="gap-1.5">
         <FormTextField control={control} name="type" kind="name" label={labels.type} />
         <ChipGroup
