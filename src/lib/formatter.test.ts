@@ -47,10 +47,10 @@ describe('dates', () => {
     expect(buildFormatter().dateTime('2026-12-20T02:00:00Z')).toBe('20 Dec 2026, 7:30 am');
   });
 
-  it('writes Hindi month names in full, with Latin digits', () => {
+  it('writes a Hindi date with Latin digits', () => {
     const format = createFormatter({ currency: 'INR', timeZone: 'Asia/Kolkata', text: catalogs.hi });
 
-    expect(format.dateTime('2026-12-20T02:00:00Z')).toBe('20 दिसंबर 2026, 7:30 am');
+    expect(format.dateTime('2026-12-20T02:00:00Z')).toBe('20 दिस 2026, 7:30 am');
   });
 
   it.each([

@@ -4,14 +4,12 @@ import updateLocale from 'dayjs/plugin/updateLocale';
 
 export const DAYJS_LOCALE = 'hi';
 
-const MONTHS = 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' ');
-
-// dayjs misspells Thursday, and abbreviates month names that are short enough to write in full.
+// dayjs misspells Thursday, uses dated spellings of three months, and puts a full stop in short month names.
 // It keeps the Latin am and pm, as phones set to Hindi do.
 dayjs.extend(updateLocale);
 dayjs.updateLocale(DAYJS_LOCALE, {
-  months: MONTHS,
-  monthsShort: MONTHS,
+  months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
+  monthsShort: 'जन फ़र मार्च अप्रैल मई जून जुल अग सित अक्टू नव दिस'.split(' '),
   weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार'.split(' '),
   weekdaysShort: 'रवि सोम मंगल बुध गुरु शुक्र शनि'.split(' '),
 });

@@ -8,7 +8,7 @@ export const dues: Catalog['dues'] = {
   age: 'कितना पुराना',
   ages: { days_0_30: '0–30 दिन', days_31_60: '31–60 दिन', days_61_90: '61–90 दिन', days_over_90: '90 दिन से ऊपर' },
   showAllAges: 'पूरा बकाया दिखाएं',
-  customerSummary: (tripCount, date) => `${tripCount} ट्रिप · ${date} से`,
+  customerSummary: (tripCount, date) => `${tripCount} ट्रिप · ${date}\u00A0से`,
   dueSinceToday: 'आज से बकाया',
   dueForDays: (dayCount) => `${dayCount} दिन से बकाया`,
   paidOf: (paid, agreed) => `${agreed} में से ${paid} मिले`,
