@@ -37,7 +37,7 @@ describe('Cash tab', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Cash' }));
 
     expect(await screen.findByText('₹6,150.00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Cash payment/ })).toHaveTextContent(/Pending sync.*\+₹3,150/);
+    expect(screen.getByRole('button', { name: /Cash payment/ })).toHaveTextContent(/Waiting to sync.*\+₹3,150/);
   });
 
   it('explains an empty ledger', async () => {
