@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { flushEffects } from './render-app';
 
 /** Presses the control named `name`. Of several, it takes the last, which is the one in an open sheet or dialog. */
-export async function pressButton(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
+export async function pressButton(name: string | RegExp, role: 'button' | 'radio' | 'switch' | 'tab' = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   fireEvent.press(controls[controls.length - 1]);
   await flushEffects();
@@ -11,11 +11,6 @@ export async function pressButton(name: string | RegExp, role: 'button' | 'radio
 
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
-  await flushEffects();
-}
-
-export async function setSwitch(label: string, value: boolean) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await flushEffects();
 }
 

@@ -38,7 +38,7 @@ export function waitForStableDocument(page: Page) {
   );
 }
 
-async function waitUntilLoaded(page: Page) {
+export async function waitUntilLoaded(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await waitForStableDocument(page);
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });

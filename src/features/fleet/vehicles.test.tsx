@@ -6,7 +6,7 @@ import { createApiError, createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { buildVehicle, installVehicles } from '@test/fake-api/vehicles';
 import { renderApp } from '@test/render-app';
-import { fillField, pickDate, pressButton, setSwitch } from '@test/user-actions';
+import { fillField, pickDate, pressButton } from '@test/user-actions';
 
 const getDateIn = (dayCount) => addDays(getLocalDate(Date.now(), 'Asia/Kolkata'), dayCount);
 
@@ -96,7 +96,7 @@ describe('the vehicle form', () => {
     const vehicle = buildVehicle();
     await renderFleet(`/vehicles/form/${vehicle.id}`, [vehicle], [buildTrip({ vehicle_id: vehicle.id })]);
 
-    await setSwitch('Active', false);
+    await pressButton('Active', 'switch');
     await pressButton('Save vehicle');
 
     expect(await screen.findByText('1 trip will need a new assignment')).toBeOnTheScreen();

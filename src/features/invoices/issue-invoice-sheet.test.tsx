@@ -44,7 +44,7 @@ it('previews IGST when the place of supply changes to another state', async () =
 it('sends reverse charge for a trip without tax', async () => {
   const api = await openSheet(buildInvoice({ amounts: { ...buildInvoice().amounts, tax_pct: '0' } }));
 
-  fireEvent(screen.getByLabelText('Reverse charge'), 'valueChange', true);
+  fireEvent.press(screen.getByLabelText('Reverse charge'));
   await pressIssue();
 
   await screen.findByText('Tax invoice · 11 Jan 2027');

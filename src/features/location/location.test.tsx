@@ -53,7 +53,7 @@ describe('tracking', () => {
     const { api, device } = await renderApp('/profile', createDriver());
     await waitFor(() => expect(device.state.isTracking).toBe(true));
 
-    fireEvent(await screen.findByLabelText('Share location'), 'valueChange', false);
+    fireEvent.press(await screen.findByLabelText('Share location'));
 
     await waitFor(() => expect(api.member.location_sharing).toBe(false));
     expect(device.state.isTracking).toBe(false);

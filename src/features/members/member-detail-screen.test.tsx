@@ -5,7 +5,7 @@ import { createApiError, createFakeApi } from '@test/fake-api';
 import { buildInvitedMember, installMembers } from '@test/fake-api/members';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { renderApp } from '@test/render-app';
-import { fillField, pressButton, setSwitch } from '@test/user-actions';
+import { fillField, pressButton } from '@test/user-actions';
 
 function renderMember(member, trips = []) {
   const api = createFakeApi();
@@ -90,7 +90,7 @@ describe('driving', () => {
     const admin = buildMember({ role: 'admin' });
     await renderMember(admin);
 
-    await setSwitch('Also drives', true);
+    await pressButton('Also drives', 'switch');
 
     expect(admin.can_drive).toBe(true);
   });
@@ -99,7 +99,7 @@ describe('driving', () => {
     const admin = buildMember({ role: 'admin', can_drive: true });
     await renderMember(admin, [buildTrip({ driver_id: admin.id })]);
 
-    await setSwitch('Also drives', false);
+    await pressButton('Also drives', 'switch');
 
     expect(await screen.findByText('1 trip will need a new assignment')).toBeOnTheScreen();
     expect(admin.can_drive).toBe(true);

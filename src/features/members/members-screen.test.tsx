@@ -4,7 +4,7 @@ import { buildMember } from '@test/builders';
 import { createFakeApi } from '@test/fake-api';
 import { buildInvitedMember, installMembers } from '@test/fake-api/members';
 import { renderApp } from '@test/render-app';
-import { fillField, pressButton, setSwitch } from '@test/user-actions';
+import { fillField, pressButton } from '@test/user-actions';
 
 function renderMembers(members = []) {
   const api = createFakeApi();
@@ -54,7 +54,7 @@ describe('adding a member', () => {
     const { api } = await openForm();
 
     await pressButton('Admin', 'radio');
-    await setSwitch('Also drives', true);
+    await pressButton('Also drives', 'switch');
     await fillField('E-mail', 'Anil@Example.com');
     await pressButton('Send invitation');
 
@@ -66,7 +66,7 @@ describe('adding a member', () => {
     const { api } = await openForm();
 
     await fillField('E-mail', 'unfinished@');
-    await setSwitch('Uses Tourmile', false);
+    await pressButton('Uses Tourmile', 'switch');
     await fillField('Name', 'Bhanwar Lal');
     await pressButton('Add driver');
 
@@ -77,7 +77,7 @@ describe('adding a member', () => {
   it('requires the name of a driver without e-mail', async () => {
     await openForm();
 
-    await setSwitch('Uses Tourmile', false);
+    await pressButton('Uses Tourmile', 'switch');
     await pressButton('Add driver');
 
     expect(await screen.findByText('Name required')).toBeOnTheScreen();
