@@ -5444,15 +5444,16 @@ paths:
           schema:
             format: uuid
             type: string
-        - description: "Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."
+        - description: "Each trip is in one of today, upcoming and past; current is the first two. due: completed or cancelled, with a balance."
           explode: false
           in: query
           name: view
           schema:
-            description: "Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."
+            description: "Each trip is in one of today, upcoming and past; current is the first two. due: completed or cancelled, with a balance."
             enum:
               - today
               - upcoming
+              - current
               - past
               - overdue
               - due

@@ -129,15 +129,16 @@ CREATE TABLE trips (
 CREATE UNIQUE INDEX trips_driver_in_progress_key ON trips (driver_id) WHERE status = 'in_progress';
 CREATE UNIQUE INDEX trips_vehicle_in_progress_key ON trips (vehicle_id) WHERE status = 'in_progress';
 CREATE INDEX trips_list_idx ON trips (org_id, start_at, id);
-CREATE INDEX trips_end_idx ON trips (org_id, end_at);
 CREATE INDEX trips_duration_idx ON trips (org_id, (end_at - start_at));
 CREATE INDEX trips_created_idx ON trips (org_id, created_at);
 CREATE INDEX trips_status_idx ON trips (org_id, status, start_at, id);
 CREATE INDEX trips_customer_idx ON trips (customer_id, start_at, id);
 CREATE INDEX trips_driver_idx ON trips (driver_id, start_at, id);
 CREATE INDEX trips_vehicle_idx ON trips (vehicle_id, start_at, id);
-CREATE INDEX trips_ended_idx ON trips (org_id, ended_at) WHERE ended_at IS NOT NULL;
-CREATE INDEX trips_due_idx ON trips (org_id, start_at, id) INCLUDE (customer_id, balance_due, ended_at, cancelled_at)
+CREATE INDEX trips_ended_idx ON trips (org_id, ended_at) INCLUDE (status, vehicle_id, start_odo, end_odo)
+    WHERE ended_at IS NOT NULL;
+CREATE INDEX trips_due_idx ON trips (org_id, start_at, id)
+    INCLUDE (customer_id, invoice_id, paid_amount, written_off_amount, balance_due, ended_at, cancelled_at)
     WHERE status IN ('completed', 'cancelled') AND balance_due > 0;
 CREATE INDEX trips_search_idx ON trips USING gin ((number || ' ' || pickup || ' ' || "drop") gin_trgm_ops)
     WITH (gin_pending_list_limit = 256);

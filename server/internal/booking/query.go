@@ -6,18 +6,14 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tourmile/server/internal/counter"
 	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
 )
 
-const (
-	// searchExpression is the indexed expression of trips_search_idx and quotations_search_idx.
-	searchExpression   = `(number || ' ' || pickup || ' ' || "drop")`
-	maxListedCustomers = 100
-)
+// searchExpression is the indexed expression of trips_search_idx and quotations_search_idx.
+const searchExpression = `(number || ' ' || pickup || ' ' || "drop")`
 
 // Filter holds the list parameters that quotations and trips share.
 type Filter struct {
@@ -35,22 +31,12 @@ func (f Filter) Apply(db *gorm.DB, orgID uuid.UUID) (*gorm.DB, error) {
 	if text == "" {
 		return query, nil
 	}
-	customerCondition, err := buildCustomerCondition(db, orgID, text)
-	return query.Where("(? OR ?)", database.BuildSearchCondition(searchExpression, text), customerCondition), err
-}
-
-// buildCustomerCondition matches the rows whose customer's name contains text. PostgreSQL can combine an index with
-// a list of ids but not with a subquery. When many customers match, so do many rows, and the page fills without one.
-func buildCustomerCondition(db *gorm.DB, orgID uuid.UUID, text string) (clause.Expr, error) {
-	selectMatches := func() *gorm.DB {
-		return db.Table("customers").Select("id").Where("org_id = ?", orgID).Where(database.BuildSearchCondition("name", text))
-	}
-	var ids []uuid.UUID
-	err := database.PlanPerCall(selectMatches()).Limit(maxListedCustomers + 1).Find(&ids).Error
-	if len(ids) > maxListedCustomers {
-		return gorm.Expr("customer_id IN (?)", selectMatches()), err
-	}
-	return gorm.Expr("customer_id = ANY(?)", database.NewArray(ids)), err
+	// PostgreSQL can combine the search index with a list of ids, but not with a subquery.
+	var customerIDs []uuid.UUID
+	err := database.PlanPerCall(db).Table("customers").
+		Where("org_id = ?", orgID).Where(database.BuildSearchCondition("name", text)).Pluck("id", &customerIDs).Error
+	return query.Where("(? OR customer_id = ANY(?))",
+		database.BuildSearchCondition(searchExpression, text), database.NewArray(customerIDs)), err
 }
 
 // FindCustomers reads the customers with these ids in one query.

@@ -31,10 +31,6 @@ const (
 	TripDueCondition = "trips.status IN ('completed', 'cancelled') AND trips.balance_due > 0"
 	// TripOverdueCondition selects the trips in progress past end_at. Its parameter is the current time.
 	TripOverdueCondition = "trips.status = 'in_progress' AND trips.end_at < ?"
-	// TripPeriodCondition selects the trips that touch a period. Its parameters are the start and the exclusive end.
-	TripPeriodCondition = "trips.end_at >= ? AND trips.start_at < ?"
-	// TripTodayCondition selects today's trips. Its parameters are the start and the exclusive end of today.
-	TripTodayCondition = "(trips.status = 'in_progress' OR " + TripPeriodCondition + ")"
 )
 
 // Trip is a booking, from creation to closure.

@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"tourmile/server/internal/model"
+	"tourmile/server/internal/trip"
 )
 
 const recentDayCount = 7
@@ -74,7 +75,7 @@ func (s Service) GetDashboard(ctx context.Context, actor model.Actor) (Dashboard
 }
 
 func selectTodayCounts(db *gorm.DB, actor model.Actor, today model.Date) *gorm.DB {
-	return db.Table("trips").
+	return trip.SelectToday(db.Table("trips"), actor, today).
 		Select(`
 			count(*) FILTER (WHERE status = 'unassigned') AS unassigned,
 			count(*) FILTER (WHERE status = 'scheduled') AS scheduled,
@@ -82,8 +83,7 @@ func selectTodayCounts(db *gorm.DB, actor model.Actor, today model.Date) *gorm.D
 			count(*) FILTER (WHERE status = 'completed') AS completed,
 			count(*) FILTER (WHERE status = 'closed') AS closed,
 			count(*) FILTER (WHERE status = 'cancelled') AS cancelled`).
-		Where("org_id = ?", actor.OrgID).
-		Where(model.TripTodayCondition, today.StartIn(actor.Location), today.EndIn(actor.Location))
+		Where("org_id = ?", actor.OrgID)
 }
 
 func selectQuotationCounts(db *gorm.DB, actor model.Actor, today model.Date) *gorm.DB {

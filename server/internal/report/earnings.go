@@ -80,11 +80,12 @@ func selectCategoryExpenses(db *gorm.DB, actor model.Actor, period Period) *gorm
 }
 
 func selectVehicleDistances(db *gorm.DB, actor model.Actor, period Period) *gorm.DB {
-	return db.Table("trips").
-		Select("vehicles.id AS vehicle_id, vehicles.reg_no, sum(trips.end_odo - trips.start_odo) AS distance_km").
-		Joins("JOIN vehicles ON vehicles.org_id = trips.org_id AND vehicles.id = trips.vehicle_id").
-		Where("trips.org_id = ? AND trips.status IN ('completed', 'closed')", actor.OrgID).
-		Where(period.buildCondition("trips.ended_at", actor.Location)).
-		Group("vehicles.id").
-		Order("distance_km DESC, vehicles.reg_no")
+	distances := db.Table("trips").
+		Select("vehicle_id, sum(end_odo - start_odo) AS distance_km").
+		Where("org_id = ? AND status IN ('completed', 'closed')", actor.OrgID).
+		Where(period.buildCondition("ended_at", actor.Location)).
+		Group("vehicle_id")
+	return db.Table("(?) AS distances", distances).
+		Select("vehicle_id, distance_km, (SELECT reg_no FROM vehicles WHERE id = vehicle_id)").
+		Order("distance_km DESC, reg_no")
 }

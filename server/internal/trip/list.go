@@ -23,7 +23,7 @@ type ListRequest struct {
 	To        model.Date         `query:"to" doc:"Trips that start on or before this date."`
 	DriverID  uuid.UUID          `query:"driver_id" format:"uuid"`
 	VehicleID uuid.UUID          `query:"vehicle_id" format:"uuid"`
-	View      string             `query:"view" enum:"today,upcoming,past,overdue,due" doc:"Each trip is in one of today, upcoming and past. due: completed or cancelled, with a balance."`
+	View      string             `query:"view" enum:"today,upcoming,current,past,overdue,due" doc:"Each trip is in one of today, upcoming and past; current is the first two. due: completed or cancelled, with a balance."`
 	Order     string             `query:"order" enum:"asc,desc" default:"desc" doc:"By start_at."`
 }
 
@@ -74,19 +74,18 @@ func applyFilters(query *gorm.DB, actor model.Actor, request ListRequest) *gorm.
 }
 
 func (s Service) applyView(query *gorm.DB, actor model.Actor, view string) *gorm.DB {
-	const upcomingCondition = "status IN ('unassigned', 'scheduled') AND start_at >= ?"
 	today := model.NewDate(s.Now(), actor.Location)
-	todayStart, todayEnd := today.StartIn(actor.Location), today.EndIn(actor.Location)
+	isToday := buildTodayCondition(actor, today)
+	isUpcoming := gorm.Expr("(status IN ('unassigned', 'scheduled') AND start_at >= ?)", today.EndIn(actor.Location))
 	switch view {
 	case "today":
-		return query.Where(model.TripTodayCondition, todayStart, todayEnd).Where(
-			"start_at >= least(?, (SELECT min(start_at) FROM trips WHERE org_id = ? AND status = 'in_progress'))",
-			buildEarliestStart(actor.OrgID, todayStart), actor.OrgID)
+		return SelectToday(query, actor, today)
 	case "upcoming":
-		return query.Where(upcomingCondition, todayEnd)
+		return query.Where(isUpcoming)
+	case "current":
+		return query.Where(buildTodayBound(actor, today)).Where("(? OR ?)", isToday, isUpcoming)
 	case "past":
-		return query.Where("NOT "+model.TripTodayCondition, todayStart, todayEnd).
-			Where("NOT ("+upcomingCondition+")", todayEnd)
+		return query.Where("NOT (? OR ?)", isToday, isUpcoming)
 	case "overdue":
 		return query.Where(model.TripOverdueCondition, s.Now())
 	case "due":
@@ -94,6 +93,22 @@ func (s Service) applyView(query *gorm.DB, actor model.Actor, view string) *gorm
 	default:
 		return query
 	}
+}
+
+// SelectToday restricts a query on the organization's trips to those that touch today or are in progress.
+func SelectToday(query *gorm.DB, actor model.Actor, today model.Date) *gorm.DB {
+	return query.Where(buildTodayBound(actor, today)).Where(buildTodayCondition(actor, today))
+}
+
+func buildTodayCondition(actor model.Actor, today model.Date) clause.Expr {
+	return gorm.Expr("(status = 'in_progress' OR (end_at >= ? AND start_at < ?))",
+		today.StartIn(actor.Location), today.EndIn(actor.Location))
+}
+
+// buildTodayBound returns a condition on start_at that all of today's and later trips meet, for an index to use.
+func buildTodayBound(actor model.Actor, today model.Date) clause.Expr {
+	return gorm.Expr("start_at >= least(?, (SELECT min(start_at) FROM trips WHERE org_id = ? AND status = 'in_progress'))",
+		buildEarliestStart(actor.OrgID, today.StartIn(actor.Location)), actor.OrgID)
 }
 
 // buildEarliestStart returns the earliest start_at that a trip can have if it lasts until instant. The bound changes
