@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/locales/use-text';
-import { useColors } from '@/theme/use-colors';
 
 import { confirmDiscard } from './dialog';
 import { IconButton } from './icon-button';
@@ -21,6 +21,19 @@ const TOP_MARGIN = 24;
 
 /** True inside a sheet, where text fields must use the input that moves the sheet above the keyboard. */
 export const IsInSheetContext = createContext(false);
+
+// The library's background and handle announce themselves as sliders, in English, and cannot be adjusted.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents={pointerEvents} className="rounded-3xl bg-surface" style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+      <View className="h-1 w-10 rounded-full bg-border" />
+    </View>
+  );
+}
 
 interface SheetProps {
   title: string;
@@ -49,7 +62,6 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
   const text = useText();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - HANDLE_HEIGHT - TOP_MARGIN;
@@ -79,6 +91,8 @@ export function Sheet({
     <BottomSheetBackdrop
       {...props}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       pressBehavior={0}
@@ -90,14 +104,16 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
       enablePanDownToClose={!isDirty}
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
-      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       // The closing animation that follows unmounting also ends in a dismissal, which must not close a newer sheet.
       onDismiss={() => isMounted.current && onClose()}
     >
