@@ -70,7 +70,7 @@ test('searches trips by place', async ({ owner, openPage }) => {
   const page = await openPage(owner, '/trips');
   await expect(page.getByRole('button', { name: 'Ranthambore' })).toBeVisible();
 
-  await page.getByLabel('Number, customer or place').fill('push');
+  await page.getByLabel('Search no., customer or place').fill('push');
 
   await expect(page.getByRole('button', { name: 'Ranthambore' })).toBeHidden();
   await expect(page.getByRole('button', { name: 'Pushkar' })).toBeVisible();

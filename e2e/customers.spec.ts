@@ -21,7 +21,7 @@ test('finds a customer by a phone number written differently', async ({ owner, o
   const page = await openPage(owner, '/customers');
   await expect(page.getByText('Hotel Amber View')).toBeVisible();
 
-  await page.getByLabel('Search by name or phone').fill('9876543210');
+  await page.getByLabel('Search name or phone').fill('9876543210');
 
   await expect(page.getByText('Hotel Amber View')).toBeHidden();
   await expect(page.getByText('Lotus Holidays')).toBeVisible();

@@ -7,7 +7,7 @@ test('quotes for a customer created inside the picker, at the total that the ser
 }) => {
   const page = await openPage(owner, '/quotations/form');
   await page.getByRole('button', { name: 'Choose a customer' }).click();
-  await page.getByLabel('Search by name or phone').fill('Hotel Amber View');
+  await page.getByLabel('Search name or phone').fill('Hotel Amber View');
   await page.getByRole('button', { name: 'New customer' }).click();
   await page.getByRole('textbox', { name: 'Phone', exact: true }).fill('98291 70452');
   await page.getByRole('button', { name: 'Save customer' }).click();

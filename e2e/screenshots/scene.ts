@@ -85,8 +85,8 @@ export async function playScene(browser: Browser, scene: Scene, visitState: Stat
   const url = resolvePath(scene.path, ids);
   const context = await browser.newContext({ storageState: buildStorageState(tokens[account], scene.storage) });
   const page = await context.newPage();
-  // A driver's simulated position would extend the trail that other scenes show.
-  await page.route('**/pings', (route) => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
+  // The simulated phone's position and location permission would change what other scenes show.
+  await page.route('**/{pings,me}', (route) => (route.request().method() === 'GET' ? route.fallback() : route.abort()));
 
   if (scene.hasQuery) await visitQueryStates(page, url, visitState);
   else await page.goto(url);

@@ -31,7 +31,7 @@ function PickerBox({ mode, label, pickerValue, valueText, hasError, onChange }: 
       <SelectBox
         label={label}
         valueText={valueText}
-        placeholder={mode === 'date' ? common.selectDate : common.selectTime}
+        placeholder={mode === 'date' ? common.selectDate : common.time}
         icon={mode === 'date' ? 'event' : 'schedule'}
         hasError={hasError}
         onPress={() => {

@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/use-format';
 import { mergeClasses } from '@/lib/class-names';
 
 import { QueryList } from './query-list';
+import { ListSkeleton } from './ui/skeleton';
 import { Text } from './ui/text';
 
 interface DayListProps<Item> extends ComponentProps<typeof QueryList<Item>> {
@@ -44,5 +45,13 @@ export function DayList<Item>({ list, getInstant, renderItem, ...listProps }: Da
     );
   };
 
-  return <QueryList list={list} renderItem={renderRow} ItemSeparatorComponent={null} {...listProps} />;
+  return (
+    <QueryList
+      list={list}
+      renderItem={renderRow}
+      ItemSeparatorComponent={null}
+      skeleton={<ListSkeleton shape="group" />}
+      {...listProps}
+    />
+  );
 }

@@ -5,6 +5,8 @@ import { mergeClasses } from '@/lib/class-names';
 
 import { Text } from './ui/text';
 
+const MAX_PLACE_LINES = 4;
+
 interface StopProps {
   kind: 'pickup' | 'drop';
   name: string;
@@ -35,7 +37,7 @@ function Stop({ kind, name, timeText, isOnHeader }: StopProps): ReactElement {
         <Text
           variant="rowTitle"
           color={isOnHeader ? 'on-header' : 'foreground'}
-          numberOfLines={2}
+          numberOfLines={MAX_PLACE_LINES}
           className="flex-1 font-semibold"
         >
           {name}

@@ -77,7 +77,7 @@ export const DRIVER_SCENES: Scene[] = [
         rejectEntries,
         goOnline,
         (page) => page.mouse.up(),
-        (page) => page.getByText('Not synced (1)').waitFor(),
+        (page) => page.getByRole('button', { name: 'Not synced (1)' }).waitFor(),
       ],
       sync: [press(/Not synced \(/)],
     },

@@ -21,7 +21,7 @@ const OWNER_SCENES: Scene[] = [
   { name: 'write-off', path: '/trips/{extremeDueTrip}', states: { loaded: [press('Close trip')] } },
   { name: 'vehicle', path: '/vehicles/{extremeVehicle}' },
   { name: 'earnings', path: '/earnings', states: { loaded: [], end: [scrollDown] } },
-  { name: 'dues', path: '/dues', states: { loaded: [], customer: [press(/Rajasthan State/)] } },
+  { name: 'dues', path: '/dues', states: { loaded: [], customer: [press(/^Rajasthan State/)] } },
   { name: 'driver-cash', path: '/cash', states: { loaded: [], ledger: [press(/Thiruvenkatam/)] } },
   { name: 'invoices', path: '/invoices', states: { loaded: [], invoice: [press(/Rajasthan State/)] } },
   { name: 'members', path: '/members' },

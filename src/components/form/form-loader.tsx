@@ -2,15 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView, type QueryState } from '@/components/query-view';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock className="h-16 rounded-2xl" />
-    <SkeletonBlock className="h-48 rounded-2xl" />
-    <SkeletonBlock className="h-28 rounded-2xl" />
-  </Skeleton>
-);
+import { ListSkeleton } from '@/components/ui/skeleton';
 
 interface FormLoaderProps<Data> {
   title: string;
@@ -24,7 +16,7 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="field" />}>
         {() => null}
       </QueryView>
     </Screen>

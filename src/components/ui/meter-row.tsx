@@ -20,7 +20,7 @@ export function MeterRow({ label, value, fraction, color = 'primary' }: MeterRow
       <ValueRow label={label} value={value} />
       <View className="h-2 overflow-hidden rounded-full bg-muted-tint">
         <View
-          className="h-2 rounded-full"
+          className="h-2 min-w-2 rounded-full"
           style={{ width: `${fraction * 100}%`, backgroundColor: useColors()[color] }}
         />
       </View>

@@ -26,14 +26,15 @@ export function Row({ title, subtitle, icon, tone, leading, trailing, children, 
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <View className="flex-1">
-        <Text variant="rowTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {children}
+      {/* A trailing value that would leave the title too little width moves below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="grow basis-24">
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;

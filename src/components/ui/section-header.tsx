@@ -16,7 +16,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text role="heading" variant="rowTitle" className="shrink">
         {title}
       </Text>
-      {action && <Button variant="link" className="-my-2" {...action} />}
+      {action && <Button variant="link" className="-my-2 justify-end" {...action} />}
     </View>
   );
 }

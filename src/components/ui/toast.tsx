@@ -19,7 +19,7 @@ export function showToast(type: ToastType, message: string): void {
 
 function ToastCard({ type, message }: { type: ToastType; message?: string }): ReactElement {
   return (
-    <View className="max-w-[92%] flex-row items-center gap-2.5 rounded-[14px] border border-border bg-surface px-4 py-3 shadow-md">
+    <View className="max-w-[92%] flex-row items-center gap-2.5 rounded-[14px] border border-input-border bg-surface px-4 py-3 shadow-md">
       <Icon name={type === 'success' ? 'check-circle' : 'error'} color={type} />
       <Text className="shrink font-semibold">{message}</Text>
     </View>

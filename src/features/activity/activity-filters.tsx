@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApiQuery } from '@/api/use-api-query';
 import { useErrorToast } from '@/api/use-error-toast';
 import { useFullList } from '@/api/use-full-list';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Chip } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { getMemberName } from '@/lib/member-name';
@@ -45,25 +46,27 @@ export function ActivityFilters({ filters, onChange }: ActivityFiltersProps): Re
   };
 
   return (
-    <View className="flex-row flex-wrap gap-x-2 px-4 pt-3">
-      <Chip
-        label={memberOptions.find((option) => option.value === memberId)?.label ?? text.member}
-        icon={memberId ? 'close' : 'person'}
-        isSelected={Boolean(memberId)}
-        onPress={() => (memberId ? onChange({ memberId: undefined }) : openMemberSheet())}
-      />
-      <Chip
-        label={trip.data?.number ?? text.trip}
-        icon={tripId ? 'close' : 'route'}
-        isSelected={Boolean(tripId)}
-        onPress={() => (tripId ? onChange({ tripId: undefined }) : setOpenSheet('trip'))}
-      />
-      <Chip
-        label={text.rejected}
-        icon={action ? 'close' : 'sync-problem'}
-        isSelected={Boolean(action)}
-        onPress={() => onChange({ action: action ? undefined : 'reject' })}
-      />
+    <View className="px-4 pt-3">
+      <ChipRow>
+        <Chip
+          label={memberOptions.find((option) => option.value === memberId)?.label ?? text.member}
+          icon={memberId ? 'close' : 'person'}
+          isSelected={Boolean(memberId)}
+          onPress={() => (memberId ? onChange({ memberId: undefined }) : openMemberSheet())}
+        />
+        <Chip
+          label={trip.data?.number ?? text.trip}
+          icon={tripId ? 'close' : 'route'}
+          isSelected={Boolean(tripId)}
+          onPress={() => (tripId ? onChange({ tripId: undefined }) : setOpenSheet('trip'))}
+        />
+        <Chip
+          label={text.rejected}
+          icon={action ? 'close' : 'sync-problem'}
+          isSelected={Boolean(action)}
+          onPress={() => onChange({ action: action ? undefined : 'reject' })}
+        />
+      </ChipRow>
       {openSheet === 'member' && (
         <OptionSheet
           title={text.member}

@@ -45,7 +45,7 @@ describe('the Trips tab', () => {
   it('searches on the server', async () => {
     const { api } = await renderTrips('/trips');
 
-    await fillField('Number, customer or place', ' Agra ');
+    await fillField('Search no., customer or place', ' Agra ');
 
     await expectTripQuery(api, { q: 'Agra' });
   });

@@ -61,7 +61,7 @@ describe('Cash ledger', () => {
     fireEvent.changeText(await screen.findByLabelText('Amount (₹)'), '50');
     await pressButton('Save adjustment');
 
-    expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
+    expect(await screen.findByText('Reason required')).toBeOnTheScreen();
     expect(api.getRequests('post', '/cash/transfers')).toEqual([]);
   });
 

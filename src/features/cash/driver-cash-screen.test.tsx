@@ -38,6 +38,6 @@ describe('Driver cash', () => {
   it('offers to add the first driver', async () => {
     await renderDriverCash({});
 
-    expect(await screen.findByRole('button', { name: 'Add a driver' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add driver' })).toBeOnTheScreen();
   });
 });

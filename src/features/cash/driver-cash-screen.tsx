@@ -55,7 +55,11 @@ export function DriverCashScreen({ navigation }: ScreenPropsOf<'DriverCash'>): R
   const [searchText, setSearchText] = useState('');
   const { data: summary, error, refetch } = useApiQuery('/cash', {});
   const members = summary?.members.filter(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()));
-  const addDriver = { label: text.addDriver, onPress: () => navigation.navigate('MemberForm', { role: 'driver' }) };
+  const addDriver = {
+    label: text.addDriver,
+    icon: 'add' as const,
+    onPress: () => navigation.navigate('MemberForm', { role: 'driver' }),
+  };
 
   return (
     <Screen

@@ -61,7 +61,9 @@ export function CustomerDetailScreen({ route, navigation }: ScreenPropsOf<'Custo
   if (!customer) {
     return (
       <Screen title={customers.customer}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
+          {() => null}
+        </QueryView>
       </Screen>
     );
   }

@@ -42,7 +42,7 @@ it('warns of a repeated phone number and still saves', async () => {
 it('takes the state from a valid GSTIN', async () => {
   await renderForm();
 
-  await fillField('GSTIN', '27aapfu0939f1zv');
+  await fillField('GSTIN (optional)', '27aapfu0939f1zv');
 
   expect(await screen.findByText('Maharashtra')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ it('takes the state from a valid GSTIN', async () => {
 it('asks for a plain tax ID and no state outside India', async () => {
   await renderForm({ currency: 'USD' });
 
-  expect(await screen.findByLabelText('Tax ID')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Tax ID (optional)')).toBeOnTheScreen();
   expect(screen.queryByText('State')).toBeNull();
 });
 
@@ -58,7 +58,7 @@ it('clears an e-mail address that was emptied', async () => {
   const customer = buildCustomer({ email: 'desk@example.com' });
   await renderForm({ customers: [customer], customerId: customer.id });
 
-  await fillField('E-mail', '');
+  await fillField('E-mail (optional)', '');
   await pressButton('Save customer');
 
   await screen.findByText('Customer saved');

@@ -26,7 +26,7 @@ import { DuplicatePhoneWarning } from './duplicate-phone-warning';
 
 function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactElement {
   const text = useText();
-  const { customers } = text;
+  const { common, customers } = text;
   const navigation = useNavigation();
   const { currency } = useOrganization();
   const { form, allowLeaving } = useRecordForm(createCustomerSchema(text, currency), toCustomerValues(customer));
@@ -58,7 +58,6 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
     const gstin = usesGst(currency) && createGstinSchema(text).safeParse(input).data;
     if (gstin) form.setValue('state_code', getGstinStateCode(gstin), { shouldDirty: true });
   };
-  const optionalProps = { control, placeholder: customers.optional };
 
   return (
     <FormScreen
@@ -68,17 +67,23 @@ function CustomerForm({ customer }: { customer?: Schemas['Customer'] }): ReactEl
       <FormTextField control={control} name="name" label={customers.name} kind="name" autoFocus={!customer} />
       <FormTextField control={control} name="phone" label={customers.phone} kind="phone" autoComplete="off" />
       <DuplicatePhoneWarning phoneInput={phoneInput} customerId={customer?.id} />
-      <FormTextField {...optionalProps} name="email" label={customers.email} kind="email" autoComplete="off" />
-      <FormTextField {...optionalProps} name="notes" label={customers.notes} kind="multiline" />
+      <FormTextField
+        control={control}
+        name="email"
+        label={common.optional(customers.email)}
+        kind="email"
+        autoComplete="off"
+      />
+      <FormTextField control={control} name="notes" label={common.optional(customers.notes)} kind="multiline" />
       <SectionHeader title={customers.billing} />
       <FormTextField
-        {...optionalProps}
+        control={control}
         name="tax_id"
-        label={usesGst(currency) ? customers.gstin : customers.taxId}
+        label={common.optional(usesGst(currency) ? customers.gstin : customers.taxId)}
         kind="identifier"
         onChangeText={changeTaxId}
       />
-      <FormTextField {...optionalProps} name="address" label={customers.address} kind="multiline" />
+      <FormTextField control={control} name="address" label={common.optional(customers.address)} kind="multiline" />
       {usesGst(currency) && <StateField control={control} name="state_code" />}
     </FormScreen>
   );

@@ -56,7 +56,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
       )}
       <RowGroup>
         <Row
-          icon="person"
+          icon="smartphone"
           title={customer.phone}
           subtitle={customers.phone}
           trailing={<CallButton name={customer.name} phone={customer.phone} />}

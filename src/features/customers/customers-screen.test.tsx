@@ -20,7 +20,7 @@ it('prompts for the first customer', async () => {
 it('tells a search without results from an empty list', async () => {
   await renderCustomers([buildCustomer()]);
 
-  await fillField('Search by name or phone', 'Amber');
+  await fillField('Search name or phone', 'Amber');
 
   expect(await screen.findByText('No match')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Divider } from '@/components/ui/card';
+import { Divider, RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormat } from '@/hooks/use-format';
@@ -11,10 +11,16 @@ import { useText } from '@/locales/use-text';
 
 type ExpiringDocument = Schemas['ExpiringDocument'];
 
+const MAX_FITTED_ROW_COUNT = 8;
+
 interface DocumentsRowProps {
   /** Earliest expiry first. */
   documents: ExpiringDocument[];
   today: string;
+}
+
+function getDocumentKey({ holder_id, kind }: ExpiringDocument): string {
+  return `${holder_id}:${kind}`;
 }
 
 /** One expiring document, or the number of them with a sheet that lists each. */
@@ -47,6 +53,7 @@ export function DocumentsRow({ documents, today }: DocumentsRowProps): ReactElem
   if (!first) return null;
   if (documents.length === 1) return renderDocument(first);
 
+  const isLongList = documents.length > MAX_FITTED_ROW_COUNT;
   const expiredCount = documents.filter((document) => document.expiry_date < today).length;
   return (
     <>
@@ -60,13 +67,21 @@ export function DocumentsRow({ documents, today }: DocumentsRowProps): ReactElem
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={text.title} layout="list" onClose={() => setIsSheetOpen(false)}>
-          <FlashList
-            data={documents}
-            keyExtractor={(document) => `${document.holder_id}:${document.kind}`}
-            renderItem={({ item }) => renderDocument(item)}
-            ItemSeparatorComponent={Divider}
-          />
+        <Sheet title={text.title} layout={isLongList ? 'list' : 'form'} onClose={() => setIsSheetOpen(false)}>
+          {isLongList ? (
+            <FlashList
+              data={documents}
+              keyExtractor={getDocumentKey}
+              renderItem={({ item }) => renderDocument(item)}
+              ItemSeparatorComponent={Divider}
+            />
+          ) : (
+            <RowGroup>
+              {documents.map((document) => (
+                <Fragment key={getDocumentKey(document)}>{renderDocument(document)}</Fragment>
+              ))}
+            </RowGroup>
+          )}
         </Sheet>
       )}
     </>

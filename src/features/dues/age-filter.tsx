@@ -29,7 +29,7 @@ export function AgeFilter({ ages, value, onChange }: AgeFilterProps): ReactEleme
           aria-checked={age === value}
           onPress={() => onChange(age === value ? undefined : age)}
           className={mergeClasses(
-            'grow basis-[45%] rounded-2xl border px-3 py-2.5 active:opacity-70',
+            'min-w-[45%] grow rounded-2xl border px-3 py-2.5 active:opacity-70',
             age === value ? 'border-primary bg-primary-tint' : 'border-border bg-surface',
           )}
         >

@@ -43,7 +43,7 @@ describe('an expense', () => {
     const { api, store } = await renderDriverTrip(buildStartedTrip());
 
     await fillExpense('120');
-    await pressButton('Company', 'radio');
+    await pressButton('Office', 'radio');
     await pressButton('Save expense');
 
     await waitForEntry(store);
@@ -159,7 +159,7 @@ it('requires the place of a checkpoint', async () => {
   await pressButton('Add checkpoint');
   await pressButton('Save checkpoint');
 
-  expect(await screen.findByText('Enter the place')).toBeOnTheScreen();
+  expect(await screen.findByText('Place required')).toBeOnTheScreen();
 });
 
 it('saves an odometer reading from the note sheet', async () => {

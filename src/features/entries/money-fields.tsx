@@ -44,7 +44,7 @@ function CashHolderField({ control, trip }: MoneyFieldsProps): ReactElement | nu
       label={type === 'payment' ? form.receivedBy : form.paidBy}
       options={[
         { value: 'driver', label: trip.driver.id === member.id ? form.me : trip.driver.name, icon: 'person' },
-        { value: 'office', label: isOffice ? form.office : form.company, icon: 'business' },
+        { value: 'office', label: form.office, icon: 'business' },
       ]}
     />
   );

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { MemberPhoneRow } from '@/features/members/member-phone-row';
 import { joinDetails } from '@/lib/join-details';
 import { getMemberName } from '@/lib/member-name';
@@ -34,7 +35,7 @@ export function DriverDetailScreen({ route, navigation }: ScreenPropsOf<'DriverD
       title={query.data ? getMemberName(query.data) : labels.title}
       subtitle={query.data && joinDetails(common.roles[query.data.role], members.statuses[query.data.status])}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
         {(driver) => (
           <ScrollPage onRefresh={query.refetch}>
             {driver.status === 'invited' && (

@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionHeader } from '@/components/ui/section-header';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/join-details';
@@ -79,7 +80,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenPropsOf<'Vehicl
         query.data && <HeaderFigure label={labels.odometer} value={format.distance(query.data.odometer_km)} />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
         {(vehicle) => (
           <ScrollPage onRefresh={query.refetch}>
             {!vehicle.active && (

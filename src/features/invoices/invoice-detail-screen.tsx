@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useApiQuery } from '@/api/use-api-query';
+import { HeaderBadge } from '@/components/header-badge';
+import { HeaderFigure } from '@/components/header-figure';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
@@ -12,7 +13,6 @@ import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { getInvoiceTitle, listGstDetails } from '@/features/documents/invoice-content';
 import { buildCreditNotePdf, buildInvoicePdf } from '@/features/documents/pdf/invoice-pdf';
 import { listPaymentTotals } from '@/features/documents/totals';
@@ -116,19 +116,17 @@ export function InvoiceDetailScreen({ route }: ScreenPropsOf<'InvoiceDetail'>): 
     <Screen
       title={invoice?.number ?? text.invoices.invoice}
       subtitle={invoice && `${getInvoiceTitle(text, invoice)} · ${format.fullDate(invoice.issue_date)}`}
-      headerContent={
+      actions={
         invoice && (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="figure" color="on-header">
-              {format.money(invoice.total)}
-            </Text>
+          <HeaderBadge>
             <PaymentBadge invoice={invoice} />
-          </View>
+          </HeaderBadge>
         )
       }
+      headerContent={invoice && <HeaderFigure label={text.pricing.total} value={format.money(invoice.total)} />}
       footer={invoice && <ShareButtons invoice={invoice} />}
     >
-      <QueryView query={query} skeleton={<ListSkeleton shape="card" />}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
         {(loadedInvoice) => (
           <ScrollPage onRefresh={query.refetch}>
             <InvoiceSections invoice={loadedInvoice} />

@@ -40,7 +40,7 @@ it('tells a filter without matches from an empty list', async () => {
 it('searches on the server', async () => {
   await openInvoices([buildInvoice()]);
 
-  fireEvent.changeText(await screen.findByLabelText('Search number, trip or customer'), 'Amber');
+  fireEvent.changeText(await screen.findByLabelText('Search no., trip or customer'), 'Amber');
 
   expect(await screen.findByText('No match')).toBeOnTheScreen();
 });

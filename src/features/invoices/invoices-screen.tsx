@@ -35,9 +35,11 @@ export function InvoicesScreen({ navigation }: ScreenPropsOf<'Invoices'>): React
   );
 
   return (
-    <Screen title={invoices.title}>
-      <View className="gap-2 px-4 pt-4">
-        <SearchField label={invoices.search} value={searchText} onChange={setSearchText} />
+    <Screen
+      title={invoices.title}
+      headerContent={<SearchField label={invoices.search} value={searchText} onChange={setSearchText} />}
+    >
+      <View className="px-4 pt-3">
         <ChipGroup
           label={invoices.filterLabel}
           layout="scroll"

@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { joinDetails } from '@/lib/join-details';
 import { getMemberName } from '@/lib/member-name';
 import { useText } from '@/locales/use-text';
@@ -86,7 +87,7 @@ export function MemberDetailScreen({ route }: ScreenPropsOf<'MemberDetail'>): Re
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
         {(member) => (
           <ScrollPage onRefresh={query.refetch}>
             <MemberSections member={member} />

@@ -99,14 +99,14 @@ export function MemberFormScreen({ route, navigation }: ScreenPropsOf<'MemberFor
         control={control}
         name="name"
         kind="name"
-        label={isInvitation ? labels.optional(members.name) : members.name}
+        label={isInvitation ? text.common.optional(members.name) : members.name}
       />
       <FormTextField
         control={control}
         name="phone"
         kind="phone"
         autoComplete="off"
-        label={labels.optional(members.phone)}
+        label={text.common.optional(members.phone)}
       />
     </FormScreen>
   );

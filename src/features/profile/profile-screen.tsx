@@ -55,7 +55,12 @@ export function ProfileScreen({ navigation }: ScreenPropsOf<'Profile'>): ReactEl
       <ScrollPage>
         <RowGroup>
           <Row icon="person" title={member.name || profile.addName} subtitle={profile.name} onPress={openEditor} />
-          <Row icon="phone" title={member.phone || profile.addPhone} subtitle={profile.phone} onPress={openEditor} />
+          <Row
+            icon="smartphone"
+            title={member.phone || profile.addPhone}
+            subtitle={profile.phone}
+            onPress={openEditor}
+          />
         </RowGroup>
         <SectionHeader title={profile.thisPhone} />
         <RowGroup>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useApiQuery } from '@/api/use-api-query';
+import { HeaderBadge } from '@/components/header-badge';
 import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { ScrollPage } from '@/components/scroll-page';
@@ -32,10 +33,16 @@ export function QuotationDetailScreen({ route, navigation }: ScreenPropsOf<'Quot
     <Screen
       title={data?.number ?? quotations.quotation}
       subtitle={data && describeValidity(data)}
-      actions={data && <QuotationStatusBadge status={data.status} />}
+      actions={
+        data && (
+          <HeaderBadge>
+            <QuotationStatusBadge status={data.status} />
+          </HeaderBadge>
+        )
+      }
       footer={data && <QuotationActions quotation={data} />}
     >
-      <QueryView query={query} skeleton={<ListSkeleton shape="card" />}>
+      <QueryView query={query} skeleton={<ListSkeleton shape="group" />}>
         {(quotation) => (
           <ScrollPage onRefresh={query.refetch}>
             <CustomerRow

@@ -125,7 +125,7 @@ describe('the customer picker', () => {
   it('creates and chooses the customer who was searched for', async () => {
     await renderForm();
     await pressButton(/Choose a customer/);
-    await fillField('Search by name or phone', 'Hotel Amber View');
+    await fillField('Search name or phone', 'Hotel Amber View');
 
     await pressButton('New customer');
     await fillField('Phone', '9829012345');

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
@@ -20,8 +20,14 @@ import { useSchedule } from './use-schedule';
 
 const SKELETON = (
   <Skeleton>
-    {['ml-24 w-2/5', 'ml-10 w-3/5', 'ml-40 w-1/3', 'ml-16 w-1/2', 'ml-32 w-2/5'].map((position) => (
-      <SkeletonBlock key={position} className={`my-1 h-11 rounded-[10px] ${position}`} />
+    {['ml-10 w-2/5', 'w-3/5', 'ml-20 w-1/4', 'ml-4 w-1/2', 'ml-14 w-1/3'].map((position) => (
+      <View key={position} className="flex-row items-center gap-6 border-b border-border pb-3">
+        <View className="w-20 gap-2">
+          <SkeletonBlock className="h-3.5" />
+          <SkeletonBlock className="h-3 w-2/3" />
+        </View>
+        <SkeletonBlock className={`h-11 shrink rounded-[10px] ${position}`} />
+      </View>
     ))}
   </Skeleton>
 );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
 import { SectionHeader } from '@/components/ui/section-header';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { TripDocuments } from '@/features/documents/trip-documents';
 import { EntryList } from '@/features/entries/entry-list';
@@ -45,7 +46,7 @@ export function MoneyTab({ trip, refetchTrip }: TripTabProps): ReactElement {
   const query = useTimeline(trip.id);
   const data = useMemo(() => query.data && groupMoneyEntries(query.data, text, format), [query.data, text, format]);
   return (
-    <QueryView query={{ ...query, data }}>
+    <QueryView query={{ ...query, data }} skeleton={<ListSkeleton shape="group" />}>
       {(sections) => (
         <EntryList
           trip={trip}

@@ -27,7 +27,7 @@ describe('Cancel trip', () => {
     await screen.findByText('Cancel T-0001?');
     await pressButton('Cancel trip');
 
-    expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
+    expect(await screen.findByText('Reason required')).toBeOnTheScreen();
   });
 
   it('shows what a fee leaves to refund, and sends the fee', async () => {

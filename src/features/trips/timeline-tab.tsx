@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListSkeleton } from '@/components/ui/skeleton';
 import { EntryList, type EntryListItem } from '@/features/entries/entry-list';
 import { groupEntriesByDay } from '@/features/entries/entry-sections';
 import { useFormat } from '@/hooks/use-format';
@@ -51,7 +52,7 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
 export function TimelineTab({ trip, refetchTrip }: TripTabProps): ReactElement {
   const query = useTimeline(trip.id);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<ListSkeleton shape="timeline" />}>
       {(entries) => (
         <Timeline trip={trip} entries={entries} onRefresh={() => Promise.all([refetchTrip(), query.refetch()])} />
       )}

@@ -25,7 +25,7 @@ function TripAmount({ trip }: TripCardProps): ReactElement {
   const format = useFormat();
   const isDue = (trip.status === 'completed' || trip.status === 'cancelled') && Big(trip.balance_due).gt(0);
   return (
-    <Text variant="label" color={isDue ? 'warning' : 'foreground'}>
+    <Text variant="label" color={isDue ? 'warning' : 'foreground'} className="ml-auto">
       {isDue ? trips.amountDue(format.shortMoney(trip.balance_due)) : format.shortMoney(trip.agreed_amount)}
     </Text>
   );

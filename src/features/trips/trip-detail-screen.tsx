@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ErrorState } from '@/components/error-state';
+import { HeaderBadge } from '@/components/header-badge';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Tabs } from '@/components/ui/tabs';
@@ -14,7 +15,6 @@ import { hasAccess } from '@/navigation/access';
 import type { ScreenPropsOf } from '@/navigation/routes';
 import { useTrip } from '@/outbox/use-trip';
 import { useMember } from '@/session/use-session';
-import { ColorSchemeContext } from '@/theme/use-colors';
 
 import { MoneyTab } from './money-tab';
 import { OpenSheet, type TripSheetName } from './open-sheet';
@@ -40,7 +40,7 @@ export function TripDetailScreen({ route, navigation }: ScreenPropsOf<'TripDetai
     return (
       <Screen title={trips.title}>
         <PendingSyncChip />
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton shape="timeline" />}
       </Screen>
     );
   }
@@ -51,10 +51,9 @@ export function TripDetailScreen({ route, navigation }: ScreenPropsOf<'TripDetai
       subtitle={joinDetails(trip.customer.name, common.passengers(trip.pax))}
       actions={
         <>
-          {/* The header band is dark in both themes, so the badge keeps its light tint. */}
-          <ColorSchemeContext value="light">
+          <HeaderBadge>
             <TripStatusBadge trip={trip} />
-          </ColorSchemeContext>
+          </HeaderBadge>
           {hasAccess(member, 'office') && <TripMenu trip={trip} onOpenSheet={openSheet} />}
         </>
       }

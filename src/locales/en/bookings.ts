@@ -1,7 +1,7 @@
 export const bookings = {
   trips: 'Trips',
   views: { list: 'List', schedule: 'Schedule' },
-  search: 'Number, customer or place',
+  search: 'Search no., customer or place',
   empty: { title: 'No trips yet', message: 'Book a trip here, or convert an accepted quotation.' },
   filters: {
     status: 'Status',

@@ -24,7 +24,7 @@ export const cash = {
     adjustment: 'Adjustment',
   },
   noDrivers: { title: 'No drivers yet', message: 'Once you have drivers, the cash that each one holds appears here.' },
-  addDriver: 'Add a driver',
+  addDriver: 'Add driver',
   emptyLedger: { title: 'No cash recorded', message: 'Advances, cash payments, expenses and handovers appear here.' },
   transfer: {
     titles: { driver_advance: 'Give advance', handover: 'Receive cash', adjustment: 'Adjust balance' },

@@ -1,7 +1,7 @@
 export const customers = {
   title: 'Customers',
   customer: 'Customer',
-  search: 'Search by name or phone',
+  search: 'Search name or phone',
   filter: 'Customers to show',
   active: 'Active',
   archived: 'Archived',
@@ -16,7 +16,6 @@ export const customers = {
   gstin: 'GSTIN',
   address: 'Address',
   notes: 'Notes',
-  optional: 'Optional',
   billing: 'For invoices',
   nameRequired: 'Name required',
   duplicatePhone: (name: string) => `${name} has this number too`,

@@ -3,7 +3,7 @@ export const invoices = {
   invoice: 'Invoice',
   taxInvoice: 'Tax invoice',
   creditNote: 'Credit note',
-  search: 'Search number, trip or customer',
+  search: 'Search no., trip or customer',
   filterLabel: 'Show',
   filters: { all: 'All', unpaid: 'Unpaid', credited: 'Credited' },
   empty: {

@@ -5,6 +5,7 @@ export const liveMap = {
   showAll: 'Show all trips',
   showTrail: 'Show the whole route',
   empty: { title: 'No trips in progress', message: 'Vehicles appear here once their drivers start a trip.' },
+  openSchedule: 'Open schedule',
   notShared: 'Location not shared',
   stale: 'stale',
   updatedNow: 'Updated just now',

@@ -28,7 +28,6 @@ export const members = {
     usesAppDescription: 'Gets an invitation, and can be assigned after signing in',
     withoutAppDescription: 'Can be assigned at once. The office logs their trips, and you can add an e-mail later.',
     emailHint: 'They join by signing in with this address.',
-    optional: (label: string) => `${label} (optional)`,
     invite: 'Send invitation',
     addDriver: 'Add driver',
     invited: (email: string) => `Invitation sent to ${email}`,

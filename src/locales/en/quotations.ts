@@ -1,7 +1,7 @@
 export const quotations = {
   title: 'Quotations',
   quotation: 'Quotation',
-  search: 'Number, customer or place',
+  search: 'Search no., customer or place',
   filter: 'Status',
   open: 'Open',
   statuses: {

@@ -93,7 +93,7 @@ export const trips = {
   },
   odometer: {
     label: 'Odometer (km)',
-    required: 'Enter the odometer reading',
+    required: 'Odometer required',
     photo: 'Odometer photo',
     belowVehicle: (reading: string) => `The vehicle’s last reading is ${reading}. Enter that or more.`,
     belowStart: (reading: string) => `The trip started at ${reading}. Enter that or more.`,

@@ -3,7 +3,7 @@ import type { Catalog } from '../catalogs';
 export const bookings: Catalog['bookings'] = {
   trips: 'ट्रिप',
   views: { list: 'लिस्ट', schedule: 'शेड्यूल' },
-  search: 'नंबर, ग्राहक या जगह',
+  search: 'नंबर, ग्राहक या जगह खोजें',
   empty: { title: 'अभी कोई ट्रिप नहीं', message: 'यहां ट्रिप बुक करें, या मंज़ूर कोटेशन से बुकिंग बनाएं।' },
   filters: {
     status: 'स्टेटस',

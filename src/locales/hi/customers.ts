@@ -18,7 +18,6 @@ export const customers: Catalog['customers'] = {
   gstin: 'GSTIN',
   address: 'पता',
   notes: 'नोट',
-  optional: 'ज़रूरी नहीं',
   billing: 'इनवॉइस के लिए',
   nameRequired: 'नाम ज़रूरी है',
   duplicatePhone: (name) => `${name} का भी यही नंबर है`,

@@ -72,7 +72,6 @@ export const entries: Catalog['entries'] = {
     paidBy: 'किसने दिया',
     receivedBy: 'कैश किसने लिया',
     me: 'मैंने',
-    company: 'कंपनी',
     office: 'ऑफ़िस',
     balanceDue: (amount) => `बकाया ${amount}`,
     balanceAfter: (amount) => `इसके बाद ${amount} बकाया रहेगा`,

@@ -7,6 +7,7 @@ export const liveMap: Catalog['liveMap'] = {
   showAll: 'सभी ट्रिप दिखाएं',
   showTrail: 'पूरा रास्ता दिखाएं',
   empty: { title: 'कोई ट्रिप चालू नहीं', message: 'ड्राइवर के ट्रिप शुरू करते ही गाड़ी यहां दिखेगी।' },
+  openSchedule: 'शेड्यूल खोलें',
   notShared: 'लोकेशन शेयर नहीं है',
   stale: 'पुरानी',
   updatedNow: 'अभी की लोकेशन',

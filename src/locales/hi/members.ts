@@ -27,7 +27,6 @@ export const members: Catalog['members'] = {
     usesAppDescription: 'इनवाइट जाएगा। साइन इन के बाद ट्रिप असाइन हो सकेगी',
     withoutAppDescription: 'ट्रिप तुरंत असाइन हो सकेगी। इनकी एंट्री ऑफ़िस करेगा, ईमेल बाद में जोड़ सकते हैं',
     emailHint: 'इसी ईमेल से साइन इन करके ये जुड़ेंगे।',
-    optional: (label) => `${label} (ज़रूरी नहीं)`,
     invite: 'इनवाइट भेजें',
     addDriver: 'ड्राइवर जोड़ें',
     invited: (email) => `${email} को इनवाइट भेज दिया`,

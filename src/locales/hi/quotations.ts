@@ -3,7 +3,7 @@ import type { Catalog } from '../catalogs';
 export const quotations: Catalog['quotations'] = {
   title: 'कोटेशन',
   quotation: 'कोटेशन',
-  search: 'नंबर, ग्राहक या जगह',
+  search: 'नंबर, ग्राहक या जगह खोजें',
   filter: 'स्टेटस',
   open: 'ओपन',
   statuses: { draft: 'ड्राफ़्ट', sent: 'भेजा', accepted: 'मंज़ूर', rejected: 'नामंज़ूर', expired: 'एक्सपायर', converted: 'बुक हुआ' },
