@@ -64,22 +64,6 @@ func (s Service) releaseDriver(tx *gorm.DB, trip model.Trip) error {
 	return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&formerDriver).Error
 }
 
-func (s Service) publishTrip(tx *gorm.DB, row model.Trip) error {
-	trips, err := Summarize(tx, row.OrgID, row)
-	if err != nil {
-		return err
-	}
-	s.publish(tx, feature.EventTripStatus, row, trips[0])
-	return nil
-}
-
-// publish sends payload to the office and to the trip's driver once tx has committed.
-func (s Service) publish(tx *gorm.DB, name feature.EventName, trip model.Trip, payload any) {
-	s.PublishAfterCommit(tx, feature.Event{
-		Name: name, OrgID: trip.OrgID, OfficePayload: payload, DriverID: trip.DriverID, DriverPayload: payload,
-	})
-}
-
 func replaceItems(tx *gorm.DB, tripID uuid.UUID, items []model.LineItem) error {
 	if err := tx.Where("trip_id = ?", tripID).Delete(&model.TripItem{}).Error; err != nil {
 		return err
