@@ -51,7 +51,7 @@ var newestFirst = database.Order[listRow]{
 func List(ctx context.Context, db *gorm.DB, actor model.Actor, input ListActivityInput) (database.Page[Activity], error) {
 	db = db.WithContext(ctx)
 	query := db.Table("activity_logs").Select(`activity_logs.*,
-		(SELECT `+memberNameSQL+` FROM members WHERE id = actor_id) AS actor_name,
+		(SELECT `+model.BuildMemberNameSQL("members")+` FROM members WHERE id = actor_id) AS actor_name,
 		(SELECT number FROM trips WHERE id = trip_id) AS trip_number`).
 		Where("org_id = ?", actor.OrgID)
 	if input.TripID != uuid.Nil {

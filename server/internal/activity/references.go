@@ -8,9 +8,8 @@ import (
 	"gorm.io/gorm"
 
 	"tourmile/server/internal/database"
+	"tourmile/server/internal/model"
 )
-
-const memberNameSQL = "coalesce(nullif(name, ''), email)"
 
 // referenceFields hold the id of a member, vehicle or customer. The log stores ids, so it keeps no copy of a person's name.
 var referenceFields = []string{"driver_id", "member_id", "cash_member_id", "vehicle_id", "customer_id"}
@@ -27,7 +26,7 @@ func addReferenceNames(db *gorm.DB, orgID uuid.UUID, items []Activity) error {
 	}
 	var records []struct{ ID, Name string }
 	err := database.PlanPerCall(db).Raw(`
-		SELECT id, `+memberNameSQL+` AS name FROM members WHERE org_id = @org AND id IN @ids
+		SELECT id, `+model.BuildMemberNameSQL("members")+` AS name FROM members WHERE org_id = @org AND id IN @ids
 		UNION ALL SELECT id, reg_no FROM vehicles WHERE org_id = @org AND id IN @ids
 		UNION ALL SELECT id, name FROM customers WHERE org_id = @org AND id IN @ids`,
 		sql.Named("org", orgID), sql.Named("ids", ids)).Scan(&records).Error

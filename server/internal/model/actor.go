@@ -15,7 +15,6 @@ type Actor struct {
 	MemberID  uuid.UUID
 	Name      string
 	Role      Role
-	CanDrive  bool
 	// Currency and Location are the organization's currency code and time zone.
 	Currency string
 	Location *time.Location

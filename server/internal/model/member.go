@@ -71,3 +71,9 @@ func (m Member) DisplayName() string {
 	}
 	return m.Name
 }
+
+// BuildMemberNameSQL returns the SQL form of Member.DisplayName for the members table called alias.
+// It is the expression of members_list_idx.
+func BuildMemberNameSQL(alias string) string {
+	return "coalesce(nullif(" + alias + ".name, ''), " + alias + ".email, '')"
+}

@@ -14,7 +14,7 @@ import (
 )
 
 var memberOrder = database.Order[model.Member]{
-	Columns:    []string{"coalesce(nullif(name, ''), email, '')", "id"},
+	Columns:    []string{model.BuildMemberNameSQL("members"), "id"},
 	GetKey:     func(row model.Member) []any { return []any{row.DisplayName(), row.ID} },
 	IgnoreCase: true,
 }

@@ -32,7 +32,7 @@ func normalizeCurrency(code string) (string, error) {
 	return unit.String(), nil
 }
 
-// normalizeTimezone accepts a zone that both Go and PostgreSQL know, since both calculate dates in it.
+// normalizeTimezone also asks PostgreSQL's list of zones, because Go loads any path that leads to a zone file.
 func normalizeTimezone(tx *gorm.DB, name string) (string, error) {
 	name = cmp.Or(currentZoneNames[name], name)
 	var isKnown bool

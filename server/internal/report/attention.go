@@ -95,7 +95,7 @@ func findTripGroup(trips *gorm.DB) (TripGroup, error) {
 
 func selectExpiringDocuments(db *gorm.DB, actor model.Actor, lastDate model.Date) *gorm.DB {
 	return db.Raw(`
-		SELECT 'licence' AS kind, id AS holder_id, coalesce(nullif(name, ''), email) AS holder_name, licence_expiry AS expiry_date
+		SELECT 'licence' AS kind, id AS holder_id, `+model.BuildMemberNameSQL("members")+` AS holder_name, licence_expiry AS expiry_date
 		FROM members
 		WHERE org_id = @org AND status = 'active' AND (role = 'driver' OR can_drive) AND licence_expiry <= @last_date
 		UNION ALL

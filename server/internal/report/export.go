@@ -73,7 +73,7 @@ func buildTripExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB, [
 		{"Pickup", "trips.pickup", formatText},
 		{"Drop", `trips."drop"`, formatText},
 		{"Passengers", "trips.pax", formatPlain},
-		{"Driver", buildNameExpression("drivers"), formatText},
+		{"Driver", model.BuildMemberNameSQL("drivers"), formatText},
 		{"Vehicle", "vehicles.reg_no", formatText},
 		{"Start odometer", "trips.start_odo", formatPlain},
 		{"End odometer", "trips.end_odo", formatPlain},
@@ -106,8 +106,8 @@ func buildEntryExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB, 
 		{"Category", "entries.category", formatEnum},
 		{"Revenue", "CASE entries.type WHEN 'payment' THEN entries.amount WHEN 'refund' THEN -entries.amount END", formatPlain},
 		{"Expense", "CASE entries.type WHEN 'expense' THEN entries.amount END", formatPlain},
-		{"Driver cash", buildNameExpression("cash_members"), formatText},
-		{"Recorded by", buildNameExpression("authors"), formatText},
+		{"Driver cash", model.BuildMemberNameSQL("cash_members"), formatText},
+		{"Recorded by", model.BuildMemberNameSQL("authors"), formatText},
 		{"Note", "entries.text", formatText},
 	}
 }
@@ -142,9 +142,4 @@ func buildInvoiceExport(db *gorm.DB, actor model.Actor, period Period) (*gorm.DB
 		{"Round-off", "documents.sign * invoices.round_off", formatPlain},
 		{"Total", "documents.sign * invoices.total", formatPlain},
 	}
-}
-
-// buildNameExpression returns the SQL form of model.Member.DisplayName for the members table called alias.
-func buildNameExpression(alias string) string {
-	return "coalesce(nullif(" + alias + ".name, ''), " + alias + ".email)"
 }

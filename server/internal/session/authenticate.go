@@ -38,10 +38,10 @@ func (m *Manager) AuthenticateMember(ctx context.Context, token string) (model.A
 	return actor, nil
 }
 
-const actorQuery = `
+var actorQuery = `
 	SELECT sessions.user_id, members.id, members.org_id,
-		coalesce(nullif(members.name, ''), members.email, ''), coalesce(members.role::text, ''),
-		coalesce(members.can_drive, false), coalesce(organizations.currency, ''), coalesce(organizations.timezone, 'UTC')
+		` + model.BuildMemberNameSQL("members") + `, coalesce(members.role::text, ''),
+		coalesce(organizations.currency, ''), coalesce(organizations.timezone, 'UTC')
 	FROM sessions
 	LEFT JOIN members ON members.id = ? AND members.user_id = sessions.user_id AND members.status = 'active'
 	LEFT JOIN organizations ON organizations.id = members.org_id
@@ -56,7 +56,7 @@ func (m *Manager) authenticate(ctx context.Context, token string) (model.Actor, 
 	actor := model.Actor{SessionID: tokenClaims.SessionID}
 	var timezone string
 	err = m.db.WithContext(ctx).Raw(actorQuery, tokenClaims.MemberID, tokenClaims.SessionID).Row().Scan(
-		&actor.UserID, &actor.MemberID, &actor.OrgID, &actor.Name, &actor.Role, &actor.CanDrive, &actor.Currency, &timezone)
+		&actor.UserID, &actor.MemberID, &actor.OrgID, &actor.Name, &actor.Role, &actor.Currency, &timezone)
 	if errors.Is(err, sql.ErrNoRows) {
 		return model.Actor{}, tokenClaims, apierror.Unauthenticated.New("the session has been revoked")
 	}
