@@ -82,7 +82,7 @@ func selectCategoryExpenses(db *gorm.DB, actor model.Actor, period Period) *gorm
 func selectVehicleDistances(db *gorm.DB, actor model.Actor, period Period) *gorm.DB {
 	distances := db.Table("trips").
 		Select("vehicle_id, sum(end_odo - start_odo) AS distance_km").
-		Where("org_id = ? AND status IN ('completed', 'closed')", actor.OrgID).
+		Where("org_id = ?", actor.OrgID).
 		Where(period.buildCondition("ended_at", actor.Location)).
 		Group("vehicle_id")
 	return db.Table("(?) AS distances", distances).

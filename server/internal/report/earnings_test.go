@@ -134,6 +134,16 @@ func TestEarningsCountTheDistanceOfTripsThatEndedInThePeriod(t *testing.T) {
 	assert.Equal(t, expected, getEarnings(owner, march).Vehicles)
 }
 
+func TestEarningsKeepTheDistanceOfATripCancelledAfterItsEnd(t *testing.T) {
+	owner := newOwner(t)
+	completed := createCompletedTrip(owner, 2)
+
+	owner.CancelTrip(completed.ID)
+
+	expected := []report.VehicleDistance{{VehicleID: *completed.VehicleID, RegNo: completed.Vehicle.RegNo, DistanceKm: 300}}
+	assert.Equal(t, expected, getEarnings(owner, march).Vehicles)
+}
+
 func TestEarningsExcludeOtherOrganizations(t *testing.T) {
 	other := newOwner(t)
 	other.AddEntry(createCompletedTrip(other, 0).ID, testutil.BuildExpense("100"))
