@@ -12,6 +12,7 @@ import (
 
 	"tourmile/server/internal/feature"
 	"tourmile/server/internal/media"
+	"tourmile/server/internal/model"
 	"tourmile/server/internal/testutil"
 	"tourmile/server/internal/trip"
 )
@@ -64,6 +65,18 @@ func TestPhotoCannotBeReplaced(t *testing.T) {
 	journey.Driver.PostPhoto(entry, append(server.BuildJPEG(), 1)).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, server.BuildJPEG(), journey.Owner.Get("/media/"+key).Body)
+}
+
+func TestReassignedDriverUploadsThePhotoOfTheirStoredEntry(t *testing.T) {
+	server := testutil.NewServer(t)
+	owner := server.CreateOwner()
+	driver := owner.AddMember(model.RoleDriver)
+	scheduled := owner.CreateScheduledTrip(driver)
+	note := driver.AddEntry(scheduled.ID, testutil.BuildNote("Dent in the rear door"))
+	owner.Put("/trips/"+scheduled.ID.String()+"/assignment", testutil.Object{"driver_id": nil, "vehicle_id": nil}).
+		RequireStatus(http.StatusOK)
+
+	driver.PostPhoto(note, server.BuildJPEG()).RequireStatus(http.StatusCreated)
 }
 
 func TestClosedTripAcceptsLateUpload(t *testing.T) {

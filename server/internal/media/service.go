@@ -47,13 +47,13 @@ type Photo struct {
 }
 
 // Attach stores an entry's photo. An entry that has one keeps it, and isCreated is false.
-// A closed trip still accepts the photo, because it was taken with the entry and only its upload is late.
+// A closed or reassigned trip still accepts the photo, because it was taken with the entry and only its upload is late.
 func (s Service) Attach(ctx context.Context, actor model.Actor, upload Upload) (photo Photo, isCreated bool, err error) {
 	if http.DetectContentType(upload.Content) != photoContentType {
 		return Photo{}, false, apierror.NewFieldProblem("file", "must be a JPEG image")
 	}
 	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		tripRow, err := trip.Find(tx, actor, upload.TripID)
+		tripRow, err := trip.FindIncludingFormer(tx, actor, upload.TripID)
 		if err != nil {
 			return err
 		}

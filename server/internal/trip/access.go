@@ -25,6 +25,15 @@ func Find(db *gorm.DB, actor model.Actor, id uuid.UUID) (model.Trip, error) {
 	return trip, checkAccess(db, actor, trip)
 }
 
+// FindIncludingFormer is Find that also admits a driver who was taken off the trip. Show that driver nothing of it.
+func FindIncludingFormer(db *gorm.DB, actor model.Actor, id uuid.UUID) (model.Trip, error) {
+	trip, err := Find(db, actor, id)
+	if errReassigned.Matches(err) {
+		return trip, nil
+	}
+	return trip, err
+}
+
 // Lock is Find with a row lock that lasts until tx ends.
 func Lock(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Trip, error) {
 	trip, err := database.FindByID[model.Trip](database.ForUpdate(tx), actor.OrgID, id)
