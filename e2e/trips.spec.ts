@@ -93,7 +93,7 @@ test('corrects the end reading and with it the vehicle’s odometer', async ({ o
 
   await chooseTripAction(page, 'Correct odometer');
   const sheet = getSheet(page, 'Correct odometer');
-  await sheet.getByLabel('Correct reading (km)').fill('40210');
+  await sheet.getByLabel('End reading (km)').fill('40210');
   await sheet.getByRole('radio', { name: 'Typing mistake' }).click();
   await sheet.getByRole('button', { name: 'Save correction' }).click();
 

@@ -2133,24 +2133,23 @@ components:
         client_id:
           format: uuid
           type: string
-        odometer:
+        end_odo:
+          description: Only once the trip has ended.
           format: int64
           maximum: 9999999
           minimum: 0
           type: integer
-        reading:
-          enum:
-            - start
-            - end
-          type: string
         reason:
           maxLength: 500
           minLength: 1
           type: string
+        start_odo:
+          format: int64
+          maximum: 9999999
+          minimum: 0
+          type: integer
       required:
         - client_id
-        - reading
-        - odometer
         - reason
       type: object
     OdometerParams:

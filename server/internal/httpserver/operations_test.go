@@ -106,7 +106,7 @@ var rows = map[string]row{
 	"changeTripStatus": {driverRecord, withRecord("/trips/%s/status", fixture.getTripID,
 		object{"client_id": uuid.New(), "status": "completed", "odometer": testutil.EndOdometerKm})},
 	"correctTripOdometer": {officeRecord, withRecord("/trips/%s/odometer-corrections", fixture.getTripID,
-		object{"client_id": uuid.New(), "reading": "start", "odometer": testutil.StartOdometerKm + 1, "reason": "Misread"})},
+		object{"client_id": uuid.New(), "start_odo": testutil.StartOdometerKm + 1, "reason": "Misread"})},
 	"listEntries": {driverRecord, withRecord("/trips/%s/entries", fixture.getTripID, nil)},
 	"createEntry": {driverRecord, withRecord("/trips/%s/entries", fixture.getTripID, testutil.BuildPayment("100"))},
 	"voidEntry": {driverRecord, func(f fixture) request {

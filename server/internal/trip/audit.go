@@ -1,18 +1,13 @@
 package trip
 
 import (
-	"context"
-	"errors"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tourmile/server/internal/activity"
-	"tourmile/server/internal/apierror"
 	"tourmile/server/internal/booking"
-	"tourmile/server/internal/database"
 	"tourmile/server/internal/model"
 )
 
@@ -60,45 +55,21 @@ type auditedEntry struct {
 	CreatedAt    time.Time              `json:"created_at"`
 	// Reason is the member's words on a void, and the error code on a rejection.
 	Reason string `json:"reason,omitzero"`
+	// VoidReason is the member's words on a rejected void.
+	VoidReason string `json:"void_reason,omitzero"`
+}
+
+func newAuditedEntry(entry model.TripEntry, reason string) auditedEntry {
+	return auditedEntry{
+		Type: entry.Type, Status: entry.Status, Amount: entry.Amount, Category: entry.Category, Method: entry.Method,
+		CashMemberID: entry.CashMemberID, Odometer: entry.Odometer, Place: entry.Place, Text: entry.Text,
+		CreatedAt: entry.CreatedAt, Reason: reason,
+	}
 }
 
 func newEntryChange(trip model.Trip, entry model.TripEntry, action activity.Action, reason string) activity.Change {
 	return activity.Change{
 		Entity: activity.EntityEntry, EntityID: entry.ID, Label: trip.Number, TripID: &trip.ID, Action: action,
-		After: auditedEntry{
-			Type: entry.Type, Status: entry.Status, Amount: entry.Amount, Category: entry.Category, Method: entry.Method,
-			CashMemberID: entry.CashMemberID, Odometer: entry.Odometer, Place: entry.Place, Text: entry.Text,
-			CreatedAt: entry.CreatedAt, Reason: reason,
-		},
+		After: newAuditedEntry(entry, reason),
 	}
-}
-
-// overtakenKinds are the rejections that mean the office changed the trip while its driver was offline.
-var overtakenKinds = []apierror.Kind{errReassigned, errUnassigned, errCancelled, errClosed, errEnded}
-
-// logRejection returns rejection. If it refused a driver's action on a trip that the office has since changed, the
-// action's content is first written to the activity log, once per client_id, so that the office can re-enter it.
-func (s Service) logRejection(
-	ctx context.Context, actor model.Actor, tripID uuid.UUID, buildEntry func(model.Trip) model.TripEntry, rejection error,
-) error {
-	problem, isProblem := errors.AsType[*apierror.Problem](rejection)
-	if !isProblem || !slices.ContainsFunc(overtakenKinds, func(kind apierror.Kind) bool { return kind.Matches(problem) }) {
-		return rejection
-	}
-	db := s.DB.WithContext(ctx)
-	trip, err := database.FindByID[model.Trip](db, actor.OrgID, tripID)
-	if err != nil {
-		return err
-	}
-	if actor.IsOffice() && !trip.HasDriver(actor.MemberID) {
-		return rejection
-	}
-
-	entry := buildEntry(trip)
-	logged := newEntryChange(trip, entry, activity.ActionReject, string(problem.Code))
-	logged.ClientID = &entry.ClientID
-	if err := activity.Record(db, actor, logged); err != nil {
-		return err
-	}
-	return rejection
 }

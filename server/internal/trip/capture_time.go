@@ -13,17 +13,22 @@ const maxDriverLeadTime = 7 * 24 * time.Hour
 // resolveCaptureTime returns the created_at to store for a device's reported time.
 // An implausible time is replaced and never refused, so that a wrong clock loses no entry.
 func resolveCaptureTime(actor model.Actor, trip model.Trip, reported *time.Time, now time.Time) time.Time {
-	if reported == nil || reported.After(now) || reported.Before(booking.MinTime) {
+	if reported == nil || !isPlausibleTime(actor, trip, *reported, now) {
 		return now
 	}
 	captured := reported.Truncate(time.Millisecond)
 	if actor.IsOffice() {
 		return captured
 	}
-	if captured.Before(trip.StartAt.Add(-maxDriverLeadTime)) {
-		return now
-	}
 	return clampToEarliest(captured, trip.StartedAt)
+}
+
+func isPlausibleTime(actor model.Actor, trip model.Trip, reported, now time.Time) bool {
+	earliest := trip.StartAt.Add(-maxDriverLeadTime)
+	if actor.IsOffice() {
+		earliest = booking.MinTime
+	}
+	return !reported.Before(earliest) && !reported.After(now)
 }
 
 // clampToEarliest returns instant, or earliest if that is set and later.

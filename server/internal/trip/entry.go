@@ -37,18 +37,18 @@ func (s Service) AddEntry(
 		}
 		isCreated = true
 		row := buildEntry(trip)
+		if err := checkEntryAllowed(tx, actor, trip, row, request.Capture); err != nil {
+			return row, err
+		}
 		return row, s.storeEntry(tx, actor, trip, row)
 	})
 	if err != nil {
-		return Entry{}, false, s.logRejection(ctx, actor, tripID, buildEntry, err)
+		return Entry{}, false, logRejection(s.DB.WithContext(ctx), actor, tripID, buildEntry, err)
 	}
 	return newEntryResponse(row, actor.Name), isCreated, nil
 }
 
 func (s Service) storeEntry(tx *gorm.DB, actor model.Actor, trip model.Trip, entry model.TripEntry) error {
-	if !canAddEntry(actor, trip, entry) {
-		return newStatusProblem(trip, "add an entry of type "+string(entry.Type))
-	}
 	if entry.Type == model.EntryRefund && entry.Amount.Exceeds(trip.PaidAmount) {
 		return errRefundExceedsPaid.New(PaidAmountParams{trip.PaidAmount},
 			"refund %s exceeds paid_amount %s", entry.Amount, trip.PaidAmount).WithField("amount")
@@ -68,6 +68,19 @@ func (s Service) storeEntry(tx *gorm.DB, actor model.Actor, trip model.Trip, ent
 		}
 	}
 	return activity.Record(tx, actor, newEntryChange(trip, entry, activity.ActionCreate, ""))
+}
+
+func checkEntryAllowed(tx *gorm.DB, actor model.Actor, trip model.Trip, entry model.TripEntry, capture Capture) error {
+	if canAddEntry(actor, trip, entry) {
+		return nil
+	}
+	// A wrong clock cannot show that the entry preceded the end. It may have, unless the driver's own end came first.
+	if capture.CreatedAt != nil && !isPlausibleTime(actor, trip, *capture.CreatedAt, entry.ReceivedAt) {
+		if isEndedByOffice, err := isMadeOnBehalf(tx, actor, trip, model.TripCompleted); err != nil || isEndedByOffice {
+			return err
+		}
+	}
+	return newStatusProblem(trip, "add an entry of type "+string(entry.Type))
 }
 
 func canAddEntry(actor model.Actor, trip model.Trip, entry model.TripEntry) bool {

@@ -11,9 +11,9 @@ import (
 	"tourmile/server/internal/testutil"
 )
 
-func (f fixture) correctOdometer(reading model.OdometerReading, odometer int) *testutil.Response {
+func (f fixture) correctOdometer(readings object) *testutil.Response {
 	return f.owner.Post(f.path+"/odometer-corrections",
-		object{"client_id": uuid.New(), "reading": reading, "odometer": odometer, "reason": "Typing error"})
+		testutil.Merge(object{"client_id": uuid.New(), "reason": "Typing error"}, readings))
 }
 
 func TestStartRejectsOdometerBelowVehicle(t *testing.T) {
@@ -66,10 +66,39 @@ func TestCorrectingTheEndLetsTheNextTripStart(t *testing.T) {
 	f.driver.EndTrip(f.tripID, object{"odometer": 41310})
 	next := f.owner.CreateScheduledTrip(f.driver, buildInterval(9, 12), object{"vehicle_id": f.vehicleID})
 
-	corrected := decodeTrip(f.correctOdometer(model.ReadingEnd, 40310))
+	corrected := decodeTrip(f.correctOdometer(object{"end_odo": 40310}))
 
 	assert.Equal(t, 300, *corrected.DistanceKm)
 	assert.Equal(t, model.TripInProgress, f.driver.StartTrip(next.ID, object{"odometer": 40315}).Status)
+}
+
+func TestBothReadingsWithAnExtraDigitAreCorrectedTogether(t *testing.T) {
+	f := newFixture(t, model.TripScheduled)
+	f.driver.StartTrip(f.tripID, object{"odometer": 400100})
+	f.driver.EndTrip(f.tripID, object{"odometer": 400400})
+
+	corrected := decodeTrip(f.correctOdometer(object{"start_odo": 40010, "end_odo": 40310}))
+
+	assert.Equal(t, []int{40010, 40310, 40310}, []int{*corrected.StartOdo, *corrected.EndOdo, corrected.Vehicle.OdometerKm})
+}
+
+func TestReplayedCorrectionStoresOneEntryForEachReading(t *testing.T) {
+	f := newFixture(t, model.TripCompleted)
+	correction := object{"client_id": uuid.New(), "start_odo": 40020, "end_odo": 40320}
+
+	for range 2 {
+		f.correctOdometer(correction).RequireStatus(http.StatusOK)
+	}
+
+	var actual []model.OdometerReading
+	for _, entry := range f.listEntries()[2:] {
+		actual = append(actual, *entry.Reading)
+	}
+	assert.Equal(t, []model.OdometerReading{model.ReadingStart, model.ReadingEnd}, actual)
+}
+
+func TestCorrectionWithoutAReadingIsRejected(t *testing.T) {
+	newFixture(t, model.TripCompleted).correctOdometer(nil).RequireFieldError("end_odo")
 }
 
 func TestCorrectingAnEarlierTripKeepsTheVehiclesOdometer(t *testing.T) {
@@ -78,13 +107,13 @@ func TestCorrectingAnEarlierTripKeepsTheVehiclesOdometer(t *testing.T) {
 	f.driver.StartTrip(next.ID, object{"odometer": 40315})
 	f.driver.EndTrip(next.ID, object{"odometer": 40500})
 
-	assert.Equal(t, 40500, decodeTrip(f.correctOdometer(model.ReadingEnd, 40300)).Vehicle.OdometerKm)
+	assert.Equal(t, 40500, decodeTrip(f.correctOdometer(object{"end_odo": 40300})).Vehicle.OdometerKm)
 }
 
 func TestCorrectionAppearsOnTheTimeline(t *testing.T) {
 	f := newFixture(t, model.TripInProgress)
 
-	f.correctOdometer(model.ReadingStart, 40001).RequireStatus(http.StatusOK)
+	f.correctOdometer(object{"start_odo": 40001}).RequireStatus(http.StatusOK)
 
 	entry := f.getLastEntry()
 	assert.Equal(t, model.ReadingStart, *entry.Reading)
@@ -95,11 +124,11 @@ func TestCorrectionAppearsOnTheTimeline(t *testing.T) {
 func TestCorrectionKeepsTheStartAtOrBelowTheEnd(t *testing.T) {
 	f := newFixture(t, model.TripCompleted)
 
-	f.correctOdometer(model.ReadingStart, 40311).RequireProblem(http.StatusConflict, "odometer_below_start")
+	f.correctOdometer(object{"start_odo": 40311}).RequireProblem(http.StatusConflict, "odometer_below_start")
 }
 
 func TestCorrectionNeedsAnExistingReading(t *testing.T) {
 	f := newFixture(t, model.TripInProgress)
 
-	f.correctOdometer(model.ReadingEnd, 40310).RequireProblem(http.StatusConflict, "trip_in_progress")
+	f.correctOdometer(object{"end_odo": 40310}).RequireProblem(http.StatusConflict, "trip_in_progress")
 }

@@ -68,7 +68,7 @@ func (s Service) ChangeStatus(ctx context.Context, actor model.Actor, id uuid.UU
 	})
 	// Only a start or an end, which have a reading, comes from a driver's outbox.
 	if err != nil && request.Odometer != nil {
-		return Trip{}, s.logRejection(ctx, actor, id, buildEntry, err)
+		return Trip{}, logRejection(s.DB.WithContext(ctx), actor, id, buildEntry, err)
 	}
 	return trip, err
 }

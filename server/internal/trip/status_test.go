@@ -193,7 +193,7 @@ func TestClosedTripIsReadOnly(t *testing.T) {
 		f.owner.PostEntry(f.tripID, testutil.BuildNote("Late")),
 		f.owner.PostVoid(note),
 		f.assign(f.tripID, nil, nil),
-		f.correctOdometer(model.ReadingEnd, 40300),
+		f.correctOdometer(object{"end_odo": 40300}),
 	} {
 		response.RequireProblem(http.StatusConflict, "trip_closed")
 	}

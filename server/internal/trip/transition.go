@@ -38,7 +38,7 @@ func endTrip(tx *gorm.DB, actor model.Actor, trip model.Trip, entry model.TripEn
 	if trip.Status != model.TripInProgress {
 		return trip, newStatusProblem(trip, "end")
 	}
-	if err := checkDistance(*trip.StartOdo, *entry.Odometer); err != nil {
+	if err := checkDistance(*trip.StartOdo, *entry.Odometer, "odometer"); err != nil {
 		return trip, err
 	}
 	trip.Status, trip.EndOdo, trip.EndedAt = model.TripCompleted, entry.Odometer, &entry.CreatedAt

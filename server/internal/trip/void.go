@@ -20,7 +20,7 @@ type VoidEntryRequest struct {
 
 // VoidEntry voids the trip's entry with clientID. Voiding it again succeeds and changes nothing.
 func (s Service) VoidEntry(ctx context.Context, actor model.Actor, tripID, clientID uuid.UUID, reason string) (Entry, error) {
-	return database.TransactValue(ctx, s.DB, func(tx *gorm.DB) (Entry, error) {
+	entry, err := database.TransactValue(ctx, s.DB, func(tx *gorm.DB) (Entry, error) {
 		trip, err := database.FindByID[model.Trip](database.ForUpdate(tx), actor.OrgID, tripID)
 		if err != nil {
 			return Entry{}, err
@@ -37,13 +37,30 @@ func (s Service) VoidEntry(ctx context.Context, actor model.Actor, tripID, clien
 			return Entry{}, err
 		}
 		if row == nil {
-			return Entry{}, apierror.NotFound.New("trip %s has no entry with client_id %s", trip.Number, clientID)
+			return Entry{}, newMissingEntryProblem(tx, actor, trip, clientID)
 		}
 		if err := checkVoid(actor, trip, *row); err != nil {
 			return Entry{}, err
 		}
 		return s.storeVoid(tx, actor, trip, *row, reason)
 	})
+	if err != nil {
+		return Entry{}, logRejectedVoid(s.DB.WithContext(ctx), actor, tripID, clientID, reason, err)
+	}
+	return entry, nil
+}
+
+// newMissingEntryProblem gives the void of a rejected entry the trip's status as its reason, like the entry itself.
+func newMissingEntryProblem(tx *gorm.DB, actor model.Actor, trip model.Trip, clientID uuid.UUID) error {
+	rejected, err := activity.FindRejection[auditedEntry](tx, actor, trip.ID, clientID)
+	switch {
+	case err != nil:
+		return err
+	case rejected != nil:
+		return newStatusProblem(trip, "void a rejected entry")
+	default:
+		return apierror.NotFound.New("trip %s has no entry with client_id %s", trip.Number, clientID)
+	}
 }
 
 func checkVoid(actor model.Actor, trip model.Trip, entry model.TripEntry) error {

@@ -43,6 +43,7 @@ const CASES: Case[] = [
   ['entry', 'update', { photo_key: 'key.jpg' }, 'Meera attached a photo on X'],
   ['entry', 'void', { type: 'refund', amount: '700.50' }, 'Meera voided a refund of ₹700.50 on X'],
   ['entry', 'reject', { type: 'payment', amount: '3150.00' }, 'Meera could not record a payment of ₹3,150 on X'],
+  ['entry', 'reject', { type: 'note', void_reason: 'Wrong trip' }, 'Meera could not void a note on X'],
   ['entry', 'reject', { type: 'status', status: 'in_progress' }, 'Meera could not start X'],
   [
     'cash_transfer',

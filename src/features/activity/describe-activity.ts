@@ -64,7 +64,9 @@ const describeEntry: SentenceBuilder = ({ activity, actor, label, text: { entry 
 
   const amount = format.shortMoney(getNewText(activity, 'amount') || 0);
   const subject = findByKey(entry.subjects, getNewText(activity, 'type'))?.(amount) ?? entry.otherSubject;
-  if (activity.action === 'reject') return entry.reject(actor, subject, label);
+  if (activity.action === 'reject') {
+    return (activity.diff.void_reason ? entry.rejectVoid : entry.reject)(actor, subject, label);
+  }
   return (activity.action === 'void' ? entry.void : entry.create)(actor, subject, label);
 };
 

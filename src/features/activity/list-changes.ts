@@ -20,7 +20,7 @@ const SUMMARY_FIELDS: Record<Activity['entity'], FieldName[]> = {
   rate: ['rate'],
   quotation: ['customer', 'total'],
   trip: ['customer', 'start_at', 'driver', 'vehicle', 'agreed_amount'],
-  entry: ['category', 'method', 'place', 'odometer', 'text', 'reason'],
+  entry: ['category', 'method', 'place', 'odometer', 'text', 'void_reason', 'reason'],
   cash_transfer: ['note', 'reason'],
   invoice: ['total', 'credit_note_number', 'reason'],
 };

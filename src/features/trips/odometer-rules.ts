@@ -1,7 +1,8 @@
 // The server's odometer rules, checked on the device so that an offline driver learns of a wrong reading at once.
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Trip } from '@/api/types';
+import { createReasonSchema } from '@/components/form/reason-field';
 import { createIntegerSchema } from '@/lib/field-schemas';
 import type { Formatter } from '@/lib/formatter';
 import { parseDecimal } from '@/lib/parse-decimal';
@@ -11,7 +12,13 @@ const MAX_ODOMETER_KM = 9_999_999;
 const MAX_TRIP_DISTANCE_KM = 3000;
 
 type OdometerSchema = z.ZodType<number, string>;
-export type OdometerReading = 'start' | 'end';
+type RecordedReadings = Pick<Trip, 'start_odo' | 'end_odo'>;
+export interface Correction {
+  start_odo: number;
+  end_odo: number | null;
+  reason: string;
+}
+type CorrectionSchema = z.ZodType<Correction, Record<keyof Correction, string>>;
 
 export function createOdometerSchema(text: Catalog): OdometerSchema {
   return createIntegerSchema(text, { required: text.trips.odometer.required, max: MAX_ODOMETER_KM, allowsZero: true });
@@ -35,28 +42,24 @@ export function createEndOdometerSchema(text: Catalog, format: Formatter, startO
     );
 }
 
-/** Checks a corrected start reading of a trip that has ended. */
-function createCorrectedStartSchema(text: Catalog, format: Formatter, endOdometerKm: number): OdometerSchema {
-  const messages = text.trips.odometer;
-  return createOdometerSchema(text)
-    .refine((odometerKm) => odometerKm <= endOdometerKm, messages.aboveEnd(format.distance(endOdometerKm)))
-    .refine(
-      (odometerKm) => endOdometerKm - odometerKm <= MAX_TRIP_DISTANCE_KM,
-      messages.tooFar(format.distance(MAX_TRIP_DISTANCE_KM)),
-    );
-}
-
-/** Checks the value that replaces the trip's `reading` against its other reading. */
-export function createCorrectionSchema(
-  text: Catalog,
-  format: Formatter,
-  trip: Pick<Trip, 'start_odo' | 'end_odo'>,
-  reading: OdometerReading,
-): OdometerSchema {
-  const startSchema =
-    trip.end_odo === null ? createOdometerSchema(text) : createCorrectedStartSchema(text, format, trip.end_odo);
-  const schema = reading === 'start' ? startSchema : createEndOdometerSchema(text, format, trip.start_odo ?? 0);
-  return schema.refine((odometerKm) => odometerKm !== trip[`${reading}_odo`], text.trips.correction.unchanged);
+/** Checks a trip's corrected readings against each other. `end_odo` is ignored until the trip has ended. */
+export function createCorrectionSchema(text: Catalog, format: Formatter, trip: RecordedReadings): CorrectionSchema {
+  const hasEnded = trip.end_odo !== null;
+  return z
+    .object({
+      start_odo: createOdometerSchema(text),
+      end_odo: hasEnded ? createOdometerSchema(text) : z.string().transform(() => null),
+      reason: createReasonSchema(text),
+    })
+    .superRefine(({ start_odo, end_odo }, context) => {
+      const path = [hasEnded ? 'end_odo' : 'start_odo'];
+      if (start_odo === trip.start_odo && end_odo === trip.end_odo) {
+        context.addIssue({ code: 'custom', path, message: text.trips.correction.unchanged });
+      } else if (typeof start_odo === 'number' && typeof end_odo === 'number') {
+        const [issue] = createEndOdometerSchema(text, format, start_odo).safeParse(String(end_odo)).error?.issues ?? [];
+        if (issue) context.addIssue({ code: 'custom', path, message: issue.message });
+      }
+    });
 }
 
 /** Returns the distance between two readings, typed or stored, or null unless they are numbers in order. */

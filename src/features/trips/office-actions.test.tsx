@@ -137,11 +137,11 @@ it('corrects the end reading with a reason, showing the new distance', async () 
   api.on('post', '/trips/{id}/odometer-corrections', () => trip);
 
   await chooseTripAction('Correct odometer');
-  await fillField('Correct reading (km)', '40310');
+  await fillField('End reading (km)', '40310');
   await pressButton('Typing mistake', 'radio');
   expect(screen.getByText('300 km')).toBeOnTheScreen();
   await pressButton('Save correction');
 
   const body = await waitForRequestBody(api, 'post', '/trips/{id}/odometer-corrections');
-  expect(body).toMatchObject({ reading: 'end', odometer: 40_310, reason: 'Typing mistake' });
+  expect(body).toEqual({ client_id: expect.any(String), end_odo: 40_310, reason: 'Typing mistake' });
 });

@@ -77,6 +77,7 @@ export const activity = {
     create: (actor: string, subject: string, number: string) => `${actor} recorded ${subject} on ${number}`,
     void: (actor: string, subject: string, number: string) => `${actor} voided ${subject} on ${number}`,
     reject: (actor: string, subject: string, number: string) => `${actor} could not record ${subject} on ${number}`,
+    rejectVoid: (actor: string, subject: string, number: string) => `${actor} could not void ${subject} on ${number}`,
     attachPhoto: (actor: string, number: string) => `${actor} attached a photo on ${number}`,
     rejectStatuses: {
       in_progress: (actor: string, number: string) => `${actor} could not start ${number}`,
@@ -176,5 +177,6 @@ export const activity = {
     created_at: 'Entered on the phone',
     credit_note_number: 'Credit note',
     reason: 'Reason',
+    void_reason: 'Reason for voiding',
   },
 };

@@ -97,7 +97,6 @@ export const trips = {
     photo: 'Odometer photo',
     belowVehicle: (reading: string) => `The vehicle’s last reading is ${reading}. Enter that or more.`,
     belowStart: (reading: string) => `The trip started at ${reading}. Enter that or more.`,
-    aboveEnd: (reading: string) => `The trip ended at ${reading}. Enter that or less.`,
     tooFar: (limit: string) => `That makes the trip longer than ${limit}. Check the reading.`,
     lastReading: (reading: string) => `Last reading ${reading}`,
     startReading: (reading: string) => `Started at ${reading}`,
@@ -123,9 +122,7 @@ export const trips = {
   },
   correction: {
     action: 'Correct odometer',
-    reading: 'Reading',
-    readings: { start: 'Start reading', end: 'End reading' },
-    odometer: 'Correct reading (km)',
+    readings: { start: 'Start reading (km)', end: 'End reading (km)' },
     current: (reading: string) => `Recorded as ${reading}`,
     unchanged: 'That is the reading already recorded',
     commonReasons: ['Typing mistake', 'Misread'],

@@ -75,6 +75,7 @@ export const activity: Catalog['activity'] = {
     create: (actor, subject, number) => `${actor} ने ${number} में एंट्री की: ${subject}`,
     void: (actor, subject, number) => `${actor} ने ${number} की एंट्री रद्द की: ${subject}`,
     reject: (actor, subject, number) => `${number} में ${actor} की एंट्री दर्ज नहीं हुई: ${subject}`,
+    rejectVoid: (actor, subject, number) => `${actor} की ${number} की एंट्री रद्द नहीं हो सकी: ${subject}`,
     attachPhoto: (actor, number) => `${actor} ने ${number} में फ़ोटो जोड़ी`,
     rejectStatuses: {
       in_progress: (actor, number) => `${actor} से ${number} शुरू नहीं हो पाई`,
@@ -172,5 +173,6 @@ export const activity: Catalog['activity'] = {
     created_at: 'फ़ोन में एंट्री का समय',
     credit_note_number: 'क्रेडिट नोट',
     reason: 'वजह',
+    void_reason: 'रद्द करने की वजह',
   },
 };

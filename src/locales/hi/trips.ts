@@ -99,7 +99,6 @@ export const trips: Catalog['trips'] = {
     photo: 'मीटर की फ़ोटो',
     belowVehicle: (reading) => `गाड़ी की पिछली रीडिंग ${reading} है। इतनी या इससे ज़्यादा लिखें।`,
     belowStart: (reading) => `ट्रिप ${reading} पर शुरू हुई थी। इतनी या इससे ज़्यादा रीडिंग लिखें।`,
-    aboveEnd: (reading) => `ट्रिप ${reading} पर खत्म हुई थी। इतनी या इससे कम रीडिंग लिखें।`,
     tooFar: (limit) => `इससे ट्रिप ${limit} से लंबी हो जाती है। रीडिंग जांचें।`,
     lastReading: (reading) => `पिछली रीडिंग ${reading}`,
     startReading: (reading) => `शुरू की रीडिंग ${reading}`,
@@ -125,9 +124,7 @@ export const trips: Catalog['trips'] = {
   },
   correction: {
     action: 'रीडिंग सुधारें',
-    reading: 'रीडिंग',
-    readings: { start: 'शुरू की रीडिंग', end: 'आखिरी रीडिंग' },
-    odometer: 'सही रीडिंग (किमी)',
+    readings: { start: 'शुरू की रीडिंग (किमी)', end: 'आखिरी रीडिंग (किमी)' },
     current: (reading) => `अभी ${reading} दर्ज है`,
     unchanged: 'यही रीडिंग पहले से दर्ज है',
     commonReasons: ['लिखने में गलती', 'पढ़ने में गलती'],
