@@ -49,10 +49,10 @@ func TestDashboardCountsTodaysTripsByStatus(t *testing.T) {
 
 func TestDashboardCountsTripsThatTouchTodayInTheOrganizationsTimeZone(t *testing.T) {
 	owner := newOwner(t)
-	owner.CreateTrip(lasting("2027-03-09T20:00", "2027-03-09T23:59"))
-	owner.CreateTrip(lasting("2027-03-09T20:00", "2027-03-10T00:00"))
-	owner.CreateTrip(lasting("2027-03-10T23:59", "2027-03-11T04:00"))
-	owner.CreateTrip(lasting("2027-03-11T00:00", "2027-03-11T04:00"))
+	owner.CreateTrip(buildInterval("2027-03-09T20:00", "2027-03-09T23:59"))
+	owner.CreateTrip(buildInterval("2027-03-09T20:00", "2027-03-10T00:00"))
+	owner.CreateTrip(buildInterval("2027-03-10T23:59", "2027-03-11T04:00"))
+	owner.CreateTrip(buildInterval("2027-03-11T00:00", "2027-03-11T04:00"))
 
 	assert.Equal(t, report.TripCounts{Unassigned: 2}, getDashboard(owner).Today)
 }
@@ -72,10 +72,10 @@ func TestDashboardCountsATripInProgressAsTodaysAndOverduePastItsEnd(t *testing.T
 func TestDashboardSumsTheMonthWhileRecentDaysReachIntoTheLast(t *testing.T) {
 	owner := newOwner(t)
 	created := owner.CreateTrip()
-	owner.AddEntry(created.ID, testutil.BuildPayment("500"), capturedAt("2027-02-28T23:59"))
-	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), capturedAt("2027-03-01T00:00"))
-	owner.AddEntry(created.ID, testutil.BuildRefund("700"), capturedAt("2027-03-02T09:00"))
-	owner.AddEntry(created.ID, testutil.BuildExpense("50"), capturedAt("2027-03-02T09:00"))
+	owner.AddEntry(created.ID, testutil.BuildPayment("500"), buildCaptureTime("2027-02-28T23:59"))
+	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), buildCaptureTime("2027-03-01T00:00"))
+	owner.AddEntry(created.ID, testutil.BuildRefund("700"), buildCaptureTime("2027-03-02T09:00"))
+	owner.AddEntry(created.ID, testutil.BuildExpense("50"), buildCaptureTime("2027-03-02T09:00"))
 	owner.Server.Clock.Advance(-8 * 24 * time.Hour)
 
 	actual := getDashboard(owner.AddMember(model.RoleAdmin))
@@ -106,8 +106,8 @@ func TestDashboardCountsOpenQuotationsBeforeTheExpiryJobHasRun(t *testing.T) {
 
 func TestDashboardFlagsUnassignedTripsThatStartByTomorrow(t *testing.T) {
 	owner := newOwner(t)
-	owner.CreateTrip(lasting("2027-03-11T23:59", "2027-03-12T04:00"))
-	owner.CreateTrip(lasting("2027-03-12T00:00", "2027-03-12T04:00"))
+	owner.CreateTrip(buildInterval("2027-03-11T23:59", "2027-03-12T04:00"))
+	owner.CreateTrip(buildInterval("2027-03-12T00:00", "2027-03-12T04:00"))
 	first := owner.CreateTrip(object{"driver_id": owner.AddMember(model.RoleDriver).Member.ID})
 
 	actual := getDashboard(owner).Attention.Unassigned

@@ -62,7 +62,7 @@ func TestEarningsKeepACancellationFeeOutOfARefundedPrepayment(t *testing.T) {
 func TestEarningsCountARefundOnItsOwnDate(t *testing.T) {
 	owner := newOwner(t)
 	created := owner.CreateTrip()
-	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), capturedAt("2027-02-20T10:00"))
+	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), buildCaptureTime("2027-02-20T10:00"))
 	owner.AddEntry(created.ID, testutil.BuildRefund("700"))
 
 	assert.Equal(t, "1000.00", getEarnings(owner, "from=2027-02-01&to=2027-02-28").Revenue.String())
@@ -75,7 +75,7 @@ func TestEarningsSplitDaysAtTheOrganizationsMidnight(t *testing.T) {
 	for wallClock, amount := range map[string]string{
 		"2027-02-28T23:59": "1", "2027-03-01T00:00": "10", "2027-03-01T23:59": "20", "2027-03-03T23:59": "40", "2027-03-04T00:00": "2",
 	} {
-		owner.AddEntry(created.ID, testutil.BuildPayment(amount), capturedAt(wallClock))
+		owner.AddEntry(created.ID, testutil.BuildPayment(amount), buildCaptureTime(wallClock))
 	}
 
 	actual := getEarnings(owner, "from=2027-03-01&to=2027-03-03")
@@ -98,7 +98,7 @@ func TestEarningsSplitDaysAcrossAClockChange(t *testing.T) {
 
 func TestEarningsSplitAPeriodOverThirtyOneDaysByMonth(t *testing.T) {
 	owner := newOwner(t)
-	owner.AddEntry(owner.CreateTrip().ID, testutil.BuildPayment("10"), capturedAt("2027-03-01T00:00"))
+	owner.AddEntry(owner.CreateTrip().ID, testutil.BuildPayment("10"), buildCaptureTime("2027-03-01T00:00"))
 
 	actual := getEarnings(owner, "from=2027-01-31&to=2027-03-03")
 
@@ -162,12 +162,12 @@ func TestEarningsExcludeOtherOrganizations(t *testing.T) {
 func TestTripEarningsListEachTripOnceWithOnlyThePeriodsMoney(t *testing.T) {
 	owner := newOwner(t)
 	first, second, third := owner.CreateTrip(), owner.CreateTrip(), owner.CreateTrip()
-	owner.AddEntry(first.ID, testutil.BuildPayment("999"), capturedAt("2027-02-28T10:00"))
-	owner.AddEntry(first.ID, testutil.BuildPayment("100"), capturedAt("2027-03-01T10:00"))
-	owner.AddEntry(second.ID, testutil.BuildPayment("200"), capturedAt("2027-03-02T10:00"))
-	owner.AddEntry(second.ID, testutil.BuildExpense("50"), capturedAt("2027-03-02T10:00"))
-	owner.AddEntry(first.ID, testutil.BuildExpense("30"), capturedAt("2027-03-03T10:00"))
-	owner.AddEntry(third.ID, testutil.BuildPayment("999"), capturedAt("2027-02-28T10:00"))
+	owner.AddEntry(first.ID, testutil.BuildPayment("999"), buildCaptureTime("2027-02-28T10:00"))
+	owner.AddEntry(first.ID, testutil.BuildPayment("100"), buildCaptureTime("2027-03-01T10:00"))
+	owner.AddEntry(second.ID, testutil.BuildPayment("200"), buildCaptureTime("2027-03-02T10:00"))
+	owner.AddEntry(second.ID, testutil.BuildExpense("50"), buildCaptureTime("2027-03-02T10:00"))
+	owner.AddEntry(first.ID, testutil.BuildExpense("30"), buildCaptureTime("2027-03-03T10:00"))
+	owner.AddEntry(third.ID, testutil.BuildPayment("999"), buildCaptureTime("2027-02-28T10:00"))
 
 	actual := mapItems(testutil.ListAllPages[report.TripEarnings](owner, "/earnings/trips?limit=1&"+march), func(row report.TripEarnings) []string {
 		return append(formatTotals(row.EarningsTotals), row.Number)

@@ -37,9 +37,9 @@ func TestExportIsANamedUTF8FileThatExcelRecognizes(t *testing.T) {
 
 func TestTripExportListsTripsThatStartInThePeriodInLocalTime(t *testing.T) {
 	owner := newOwner(t)
-	owner.CreateTrip(lasting("2027-02-28T23:59", "2027-03-02T10:00"))
+	owner.CreateTrip(buildInterval("2027-02-28T23:59", "2027-03-02T10:00"))
 	owner.AddEntry(createCompletedTrip(owner, 0).ID, testutil.BuildPayment("4000"))
-	owner.CreateTrip(lasting("2027-03-01T00:00", "2027-03-02T10:00"))
+	owner.CreateTrip(buildInterval("2027-03-01T00:00", "2027-03-02T10:00"))
 
 	actual := exportColumns(owner, "trips", "Trip", "Status", "Start", "Driver", "Distance (km)", "Agreed amount", "Balance due")
 
@@ -53,8 +53,8 @@ func TestEntryExportListsTheMoneyBehindEarnings(t *testing.T) {
 	owner := newOwner(t)
 	driver := owner.AddMember(model.RoleDriver)
 	created := owner.CreateScheduledTrip(driver)
-	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), capturedAt("2027-03-01T10:00"), object{"method": "upi"})
-	owner.AddEntry(created.ID, testutil.BuildRefund("700"), capturedAt("2027-03-02T10:00"))
+	owner.AddEntry(created.ID, testutil.BuildPayment("1000"), buildCaptureTime("2027-03-01T10:00"), object{"method": "upi"})
+	owner.AddEntry(created.ID, testutil.BuildRefund("700"), buildCaptureTime("2027-03-02T10:00"))
 	owner.PostVoid(owner.AddEntry(created.ID, testutil.BuildExpense("999"))).RequireStatus(http.StatusOK)
 	driver.StartTrip(created.ID)
 	driver.AddEntry(created.ID, testutil.BuildExpense("250.50"), object{"category": "driver_allowance"})

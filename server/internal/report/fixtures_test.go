@@ -21,13 +21,15 @@ func newOwner(t *testing.T) *testutil.Client {
 	return testutil.NewServer(t).CreateOwner()
 }
 
-// inIndia returns the RFC 3339 form of a wall-clock time such as "2027-03-01T00:00".
-func inIndia(wallClock string) string { return wallClock + ":00+05:30" }
+// formatIndianTime returns the RFC 3339 form of a wall-clock time such as "2027-03-01T00:00".
+func formatIndianTime(wallClock string) string { return wallClock + ":00+05:30" }
 
-func capturedAt(wallClock string) object { return object{"created_at": inIndia(wallClock)} }
+func buildCaptureTime(wallClock string) object {
+	return object{"created_at": formatIndianTime(wallClock)}
+}
 
-func lasting(startWallClock, endWallClock string) object {
-	return object{"start_at": inIndia(startWallClock), "end_at": inIndia(endWallClock)}
+func buildInterval(startWallClock, endWallClock string) object {
+	return object{"start_at": formatIndianTime(startWallClock), "end_at": formatIndianTime(endWallClock)}
 }
 
 // createScheduledTrip books a trip of 3150.00 with a driver and vehicle of its own.
