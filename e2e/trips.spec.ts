@@ -1,6 +1,15 @@
 import type { Trip } from '@/api/types';
 
-import { addEntry, createCompletedTrip, createScheduledTrip, createStartedTrip, expect, test } from './support';
+import {
+  addEntry,
+  addHours,
+  createCompletedTrip,
+  createScheduledTrip,
+  createStartedTrip,
+  expect,
+  test,
+} from './support';
+import { pickValue } from './support/booking-form';
 import { chooseTripAction, getEntryRow, getSheet, openSheet, submitReading } from './support/trip-detail';
 import type { Account } from '../dev/api/accounts';
 
@@ -85,6 +94,41 @@ test('names the Admin who starts and ends a trip for its driver', async ({ owner
   await pollTrip(owner, trip).toMatchObject({ status: 'completed', distance_km: 300 });
   await expect(getEntryRow(page, 'Trip started')).toContainText('Kabir Mathur');
   await expect(getEntryRow(page, 'Trip ended')).toContainText('Kabir Mathur');
+});
+
+test('records yesterday’s trip at the times when it happened', async ({ owner, driver, openPage }) => {
+  const date = addHours(Date.now(), -24).slice(0, 10);
+  const toInstant = (time: string) => new Date(`${date}T${time}:00+05:30`).toISOString();
+  const trip = await createScheduledTrip(owner, driver, { start_at: toInstant('09:00'), end_at: toInstant('17:00') });
+  const page = await openPage(owner, `/trips/${trip.id}`);
+  const submitBackdated = async (title: string, [label, value]: [string, string], time: string, action = title) => {
+    const sheet = await openSheet(page, title);
+    await sheet.getByLabel(label).fill(value);
+    await sheet.getByRole('button', { name: 'This happened earlier' }).click();
+    await pickValue(page, 'When date', date);
+    await pickValue(page, 'When time', time);
+    await sheet.getByRole('button', { name: action }).click();
+    await expect(sheet).toBeHidden();
+  };
+
+  await submitBackdated('Start trip', ['Start odometer (km)', '40010'], '09:05');
+  await submitBackdated('Add expense', ['Amount (₹)', '2000'], '12:30', 'Save expense');
+  await submitBackdated('End trip', ['End odometer (km)', '40310'], '16:45');
+
+  await pollTrip(owner, trip).toMatchObject({ started_at: toInstant('09:05'), ended_at: toInstant('16:45') });
+  await expect(getEntryRow(page, 'Fuel')).toContainText('12:30 pm');
+});
+
+test('returns to the trip after changing its drop on the road', async ({ owner, driver, openPage }) => {
+  const trip = await createStartedTrip(owner, driver);
+  const page = await openPage(owner, `/trips/${trip.id}`);
+
+  await chooseTripAction(page, 'Edit trip');
+  await page.getByLabel('Drop', { exact: true }).fill('Agra Fort');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(page.getByRole('heading', { name: 'T-0001' })).toBeVisible();
+  await expect(page.getByText('Agra Fort', { exact: true })).toBeVisible();
 });
 
 test('corrects the end reading and with it the vehicle’s odometer', async ({ owner, driver, openPage }) => {

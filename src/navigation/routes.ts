@@ -12,7 +12,7 @@ export interface TripListParams {
   customerId?: string;
   driverId?: string;
   vehicleId?: string;
-  scope?: 'today' | 'upcoming' | 'past' | 'overdue' | 'due';
+  scope?: 'current' | 'today' | 'upcoming' | 'past' | 'overdue' | 'due';
 }
 
 /** Screens that are a tab for one role and a stacked screen for the other. */

@@ -88,7 +88,12 @@ export function installTripStore(api: FakeApi, trips: Trip[] = [], entries: Entr
 function matchesQuery(trip: Trip, { status, view, ...query }: Record<string, string | undefined>) {
   const isUpcoming = Date.parse(trip.start_at) > Date.now() + 24 * 3_600_000;
   const isPast = Date.parse(trip.end_at) < Date.now() && trip.status !== 'in_progress';
-  const viewMatches: Record<string, boolean> = { today: !isUpcoming && !isPast, upcoming: isUpcoming, past: isPast };
+  const viewMatches: Record<string, boolean> = {
+    current: !isPast,
+    today: !isUpcoming && !isPast,
+    upcoming: isUpcoming,
+    past: isPast,
+  };
   return (
     (!status || status.split(',').includes(trip.status)) &&
     (!view || viewMatches[view]) &&

@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 
 import { TripFilterBar } from './trip-filter-bar';
-import { hasAnyFilter, toTripQuery, type TripFilters } from './trip-filters';
+import { getHeadingDate, hasAnyFilter, toTripQuery, type TripFilters } from './trip-filters';
 
 interface FilteredTripsProps {
   searchQuery: string | undefined;
@@ -29,10 +29,11 @@ export function FilteredTrips({ searchQuery, filters, onFiltersChange }: Filtere
   const query = { ...toTripQuery(filters), q: searchQuery };
   const list = usePagedList('/trips', { query });
 
+  const getDate = (trip: Trip): string => getHeadingDate(format.localDate(trip.start_at), format.localDate(), filters);
   const renderTrip = (trip: Trip, index: number): ReactElement => {
-    const date = format.localDate(trip.start_at);
+    const date = getDate(trip);
     const previousTrip = list.items[index - 1];
-    const isFirstOfDay = !previousTrip || format.localDate(previousTrip.start_at) !== date;
+    const isFirstOfDay = !previousTrip || getDate(previousTrip) !== date;
     return (
       <View className="gap-1.5">
         {isFirstOfDay && <SectionHeader title={format.relativeDate(date)} />}
@@ -41,7 +42,9 @@ export function FilteredTrips({ searchQuery, filters, onFiltersChange }: Filtere
     );
   };
 
-  const isFiltered = hasAnyFilter(filters);
+  // With nothing from today on, the next step is a booking, as it is with no trips at all.
+  const isCurrent = filters.scope === 'current';
+  const isFiltered = hasAnyFilter(isCurrent ? { ...filters, scope: undefined } : filters);
   const clearAction = { label: bookings.filters.clear, onPress: () => onFiltersChange({}) };
   const addAction = {
     label: bookings.newBooking,
@@ -70,7 +73,12 @@ export function FilteredTrips({ searchQuery, filters, onFiltersChange }: Filtere
               action={isFiltered ? clearAction : undefined}
             />
           ) : (
-            <EmptyState icon="route" {...bookings.empty} action={addAction} />
+            <EmptyState
+              icon="route"
+              {...bookings.empty}
+              title={isCurrent ? bookings.noCurrentTrips : bookings.empty.title}
+              action={addAction}
+            />
           )
         }
       />

@@ -5,8 +5,8 @@ import type { TripListParams } from '@/navigation/routes';
 
 export type TripScope = NonNullable<TripListParams['scope']>;
 
-export const TRIP_SCOPES: TripScope[] = ['today', 'upcoming', 'past', 'overdue', 'due'];
-const SOONEST_FIRST_SCOPES: TripScope[] = ['today', 'upcoming', 'overdue'];
+export const TRIP_SCOPES: TripScope[] = ['current', 'today', 'upcoming', 'past', 'overdue', 'due'];
+const SOONEST_FIRST_SCOPES: TripScope[] = ['current', 'today', 'upcoming', 'overdue'];
 
 export interface TripFilters extends Omit<TripListParams, 'q' | 'status'> {
   statuses?: Trip['status'][];
@@ -24,6 +24,16 @@ export function parseTripFilters(params: TripListParams = {}): TripFilters {
     driverId: params.driverId,
     vehicleId: params.vehicleId,
   };
+}
+
+/** The Trips tab's filters until the user changes one. A search covers every date. */
+export function getDefaultFilters(searchQuery: string | undefined): TripFilters {
+  return searchQuery ? {} : { scope: 'current' };
+}
+
+/** A list that begins today heads a trip that started earlier with `today` too. Both dates are YYYY-MM-DD. */
+export function getHeadingDate(startDate: string, today: string, { scope }: TripFilters): string {
+  return (scope === 'current' || scope === 'today') && startDate < today ? today : startDate;
 }
 
 export function hasAnyFilter(filters: TripFilters): boolean {

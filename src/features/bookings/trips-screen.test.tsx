@@ -31,7 +31,29 @@ describe('the Trips tab', () => {
   it('prompts for the first booking', async () => {
     await renderTrips('/trips', []);
 
-    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No trips today or later')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'New booking' })).toHaveLength(2);
+  });
+
+  it('opens on the trips from today on, soonest first', async () => {
+    const { api } = await renderTrips('/trips');
+
+    await expectTripQuery(api, { view: 'current', order: 'asc' });
+  });
+
+  it('lists a running trip that began on an earlier day under Today', async () => {
+    await renderTrips('/trips', [buildTrip({ status: 'in_progress', start_at: '2020-03-02T04:30:00Z' })]);
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  it('finds a past trip by search', async () => {
+    const interval = { start_at: '2020-03-02T04:30:00Z', end_at: '2020-03-02T12:30:00Z' };
+    await renderTrips('/trips', [buildTrip({ number: 'T-0009', status: 'closed', ...interval })]);
+
+    await fillField('Number, customer or place', '9');
+
+    expect(await screen.findByText(/T-0009/)).toBeOnTheScreen();
   });
 
   it('puts the trips of one day under one heading', async () => {
@@ -71,7 +93,7 @@ describe('the Trips tab', () => {
 
   it('moves the last day of a range that would end before it starts', async () => {
     const { api } = await renderTrips('/trips');
-    await pressButton('Date');
+    await pressButton('Today onwards');
     await pressButton('Choose dates');
 
     await pickDate('From', '2099-01-20');

@@ -15,7 +15,7 @@ import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
 import { FilteredTrips } from './filtered-trips';
-import type { TripFilters } from './trip-filters';
+import { getDefaultFilters, type TripFilters } from './trip-filters';
 
 const VIEWS = ['list', 'schedule'] as const;
 
@@ -23,7 +23,8 @@ export function TripsScreen({ route, navigation }: ScreenPropsOf<'Trips'>): Reac
   const { bookings, schedule } = useText();
   const format = useFormat();
   const search = useSearch();
-  const [filters, setFilters] = useState<TripFilters>({});
+  const [chosenFilters, setChosenFilters] = useState<TripFilters>();
+  const filters = chosenFilters ?? getDefaultFilters(search.query);
   const today = format.localDate(useNow());
   const date = parseDateParam(route.params?.date) ?? today;
   const isSchedule = route.params?.view === 'schedule';
@@ -62,7 +63,7 @@ export function TripsScreen({ route, navigation }: ScreenPropsOf<'Trips'>): Reac
       {isSchedule ? (
         <ScheduleView date={date} />
       ) : (
-        <FilteredTrips searchQuery={search.query} filters={filters} onFiltersChange={setFilters} />
+        <FilteredTrips searchQuery={search.query} filters={filters} onFiltersChange={setChosenFilters} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ export const bookings = {
   views: { list: 'List', schedule: 'Schedule' },
   search: 'Search no., customer or place',
   empty: { title: 'No trips yet', message: 'Book a trip here, or convert an accepted quotation.' },
+  noCurrentTrips: 'No trips today or later',
   filters: {
     status: 'Status',
     date: 'Date',
@@ -14,7 +15,14 @@ export const bookings = {
     anyDriver: 'Any driver',
     anyVehicle: 'Any vehicle',
     statusCount: (count: number) => `${count} statuses`,
-    scopes: { today: 'Today', upcoming: 'Upcoming', past: 'Past', overdue: 'Overdue', due: 'Payment due' },
+    scopes: {
+      current: 'Today onwards',
+      today: 'Today',
+      upcoming: 'Upcoming',
+      past: 'Past',
+      overdue: 'Overdue',
+      due: 'Payment due',
+    },
     chooseDates: 'Choose dates',
     from: 'From',
     to: 'To',

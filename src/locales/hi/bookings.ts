@@ -5,6 +5,7 @@ export const bookings: Catalog['bookings'] = {
   views: { list: 'लिस्ट', schedule: 'शेड्यूल' },
   search: 'नंबर, ग्राहक या जगह खोजें',
   empty: { title: 'अभी कोई ट्रिप नहीं', message: 'यहां ट्रिप बुक करें, या मंज़ूर कोटेशन से बुकिंग बनाएं।' },
+  noCurrentTrips: 'आज या आगे कोई ट्रिप नहीं',
   filters: {
     status: 'स्टेटस',
     date: 'तारीख',
@@ -16,7 +17,7 @@ export const bookings: Catalog['bookings'] = {
     anyDriver: 'कोई भी ड्राइवर',
     anyVehicle: 'कोई भी गाड़ी',
     statusCount: (count) => `${count} स्टेटस`,
-    scopes: { today: 'आज', upcoming: 'आने वाली', past: 'पिछली', overdue: 'लेट', due: 'पेमेंट बकाया' },
+    scopes: { current: 'आज से आगे', today: 'आज', upcoming: 'आने वाली', past: 'पिछली', overdue: 'लेट', due: 'पेमेंट बकाया' },
     chooseDates: 'तारीखें चुनें',
     from: 'कब से',
     to: 'कब तक',
