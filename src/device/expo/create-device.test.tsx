@@ -59,3 +59,16 @@ it.each([
 
   expect(onConfirm).toHaveBeenCalledWith(expected);
 });
+
+it('keeps the picker’s props when its screen renders again, because Android resets the selection on a change', () => {
+  const { DateTimePicker } = createDevice(false);
+  const renderPicker = () => (
+    <DateTimePicker mode="date" value="2027-01-11" title="Start" onConfirm={jest.fn()} onCancel={jest.fn()} />
+  );
+  render(renderPicker());
+  const initialProps = screen.UNSAFE_getByType(NativePicker).props;
+
+  screen.rerender(renderPicker());
+
+  expect(screen.UNSAFE_getByType(NativePicker).props).toEqual(initialProps);
+});

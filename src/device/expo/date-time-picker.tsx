@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useColorScheme } from '@/theme/use-colors';
 
 import { PickerDialog } from '../picker-dialog';
@@ -16,16 +17,14 @@ export function DateTimePicker({ mode, value, title, onConfirm, onCancel }: Date
   const [date, setDate] = useState(() => dayjs(mode === 'date' ? `${value}T12:00` : `2001-01-01T${value}`).toDate());
   const colorScheme = useColorScheme();
   const confirmDate = (selected: Date): void => onConfirm(dayjs(selected).format(FORMATS[mode]));
+  // When a callback's identity changes, Android's dialog goes back to `value` and loses the user's selection.
+  const handleChange = useStableCallback((_: unknown, selected: Date) =>
+    Platform.OS === 'android' ? confirmDate(selected) : setDate(selected),
+  );
+  const handleDismiss = useStableCallback(onCancel);
 
   if (Platform.OS === 'android') {
-    return (
-      <NativePicker
-        mode={mode}
-        value={date}
-        onValueChange={(_, selected) => confirmDate(selected)}
-        onDismiss={onCancel}
-      />
-    );
+    return <NativePicker mode={mode} value={date} onValueChange={handleChange} onDismiss={handleDismiss} />;
   }
   return (
     <PickerDialog title={title} onConfirm={() => confirmDate(date)} onCancel={onCancel}>
@@ -34,7 +33,7 @@ export function DateTimePicker({ mode, value, title, onConfirm, onCancel }: Date
         themeVariant={colorScheme}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={date}
-        onValueChange={(_, selected) => setDate(selected)}
+        onValueChange={handleChange}
       />
     </PickerDialog>
   );
