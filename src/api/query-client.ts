@@ -21,7 +21,8 @@ export function createQueryClient(): QueryClient {
         // Unused queries are the offline copy. The persisted size limit bounds them.
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A finite time restarts its timer for as long as a mutation without an observer is pending.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
