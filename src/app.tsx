@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { observeDeviceState, subscribeToResume } from '@/api/device-state';
 import { removePersistedCache } from '@/api/persisted-cache';
+import { eraseMemberData } from '@/bootstrap/erase-member-data';
 import { GuestScope } from '@/bootstrap/guest-scope';
 import { MemberScope } from '@/bootstrap/member-scope';
 import { getScopeKey, type AppServices } from '@/bootstrap/member-services';
@@ -51,6 +52,7 @@ function createAppServices(device: Device, server: ServerConnection): AppService
     onMemberLeft: async () => {
       await Promise.all([removePersistedCache(), stopTracking(device.location)]);
     },
+    onAccountDeleted: (memberIds) => eraseMemberData(device, memberIds),
   });
   return { device, server, session };
 }

@@ -2,6 +2,7 @@ import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/reac
 
 import { getQueryKey } from './query-keys';
 import type { Entry, Trip, UntypedParams } from './types';
+import { updateQuery } from './update-query';
 import { getFullListKey } from './use-full-list';
 
 export const DRIVER_TRIPS_KEY: QueryKey = [...getQueryKey('/trips'), 'driver'];
@@ -50,19 +51,6 @@ export function upsertCachedEntry(queryClient: QueryClient, entry: Entry): Promi
       ? entries.map((cached) => (cached.client_id === entry.client_id ? entry : cached))
       : [...entries, entry],
   );
-}
-
-/** Updates cached data, if any. A fetch in flight may predate the change and overwrite it, so it is restarted. */
-async function updateQuery<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-): Promise<void> {
-  const filter = { queryKey, exact: true };
-  const wasFetching = queryClient.isFetching(filter) > 0;
-  if (wasFetching) await queryClient.cancelQueries(filter);
-  queryClient.setQueryData<Data>(queryKey, (data) => (data === undefined ? undefined : update(data)));
-  if (wasFetching) void queryClient.refetchQueries(filter);
 }
 
 /** True for the queries that let a driver work without signal: their cash, their trips and each trip's own data. */

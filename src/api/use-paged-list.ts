@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type FetchStatus } from '@tanstack/react-query';
+import { useInfiniteQuery, type FetchStatus, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useApi } from './context';
@@ -20,6 +20,10 @@ export interface PagedList<Item> {
   loadMore: () => void;
 }
 
+export function getPagedListKey<Path extends ListPath>(path: Path, params?: RequestParams<'get', Path>): QueryKey {
+  return [...getQueryKey(path, params), 'pages'];
+}
+
 /** Reads a list one page at a time. Pass `loadMore` to the list's `onEndReached`. */
 export function usePagedList<Path extends ListPath>(
   path: Path,
@@ -28,7 +32,7 @@ export function usePagedList<Path extends ListPath>(
 ): PagedList<ListItem<Path>> {
   const api = useApi();
   const query = useInfiniteQuery({
-    queryKey: [...getQueryKey(path, params), 'pages'],
+    queryKey: getPagedListKey(path, params),
     queryFn: ({ pageParam, signal }) => fetchPage(api, path, params, { cursor: pageParam, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,

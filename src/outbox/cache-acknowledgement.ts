@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import {
   getCachedEntries,
@@ -8,10 +8,13 @@ import {
   updateCachedTrip,
   upsertCachedEntry,
 } from '@/api/trip-cache';
-import type { Member } from '@/api/types';
+import type { Entry, Member, Page, Schemas } from '@/api/types';
+import { updateQuery } from '@/api/update-query';
+import { getPagedListKey } from '@/api/use-paged-list';
 
 import { applyTotals, calculateEntryTotals } from './entry-totals';
 import type { OutboxItem } from './outbox-item';
+import { buildLedger } from './overlay-ledger';
 import { buildLocalEntry } from './overlay-timeline';
 import type { Acknowledgement } from './send-item';
 
@@ -27,6 +30,7 @@ export async function cacheAcknowledgement(
   switch (acknowledgement.kind) {
     case 'entry': {
       await upsertCachedEntry(queryClient, acknowledgement.entry);
+      await updateCachedLedger(queryClient, item, acknowledgement.entry);
       const entries = getCachedEntries(queryClient, tripId);
       if (entries) {
         await updateCachedTrip(queryClient, tripId, (trip) => applyTotals(trip, calculateEntryTotals(entries)));
@@ -51,4 +55,22 @@ export async function cacheAcknowledgement(
         ),
       );
   }
+}
+
+/** Applies a stored or voided `entry` to the cached ledger of the driver whose cash it moved. */
+async function updateCachedLedger(queryClient: QueryClient, item: OutboxItem, entry: Entry): Promise<void> {
+  const memberId = entry.cash_member_id;
+  if (!memberId) return;
+  const change =
+    item.kind === 'void'
+      ? { entries: [], voidedClientIds: [entry.client_id] }
+      : { entries: [{ ...entry, trip_number: item.trip.number }], voidedClientIds: [] };
+
+  const queryKey = getPagedListKey('/cash/members/{id}/ledger', { path: { id: memberId } });
+  await updateQuery<InfiniteData<Page<Schemas['CashMovement']>>>(queryClient, queryKey, ({ pages }) => {
+    // A void changes the running balance across pages, so the loaded pages become one.
+    const movements = pages.flatMap((page) => page.items);
+    const { rows } = buildLedger(memberId, movements, change);
+    return { pages: [{ items: rows, next_cursor: pages.at(-1)?.next_cursor ?? null }], pageParams: [null] };
+  });
 }

@@ -1,4 +1,5 @@
 import type { Entry, Member } from '@/api/types';
+import { getMemberName } from '@/lib/member-name';
 
 import type { OutboxItem } from './outbox-item';
 
@@ -20,7 +21,7 @@ export function buildLocalEntry(item: EntryItem, author: Member): Entry {
     client_id: item.client_id,
     trip_id: item.trip.id,
     author_id: author.id,
-    author_name: author.name || (author.email ?? ''),
+    author_name: getMemberName(author),
     type: details?.type ?? 'status',
     status: item.kind === 'status' ? item.payload.status : null,
     amount: details?.amount ?? null,

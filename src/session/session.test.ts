@@ -16,7 +16,7 @@ async function createPhone({ signedIn = true } = {}) {
 
   async function launchSession() {
     const server = { baseUrl: 'https://api.example.com', adapter: api.adapter };
-    const session = createSession({ server, secureStorage, onMemberLeft });
+    const session = createSession({ server, secureStorage, onMemberLeft, onAccountDeleted: jest.fn() });
     await session.resume();
     return session;
   }

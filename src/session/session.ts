@@ -53,9 +53,11 @@ interface SessionOptions {
   secureStorage: SecureStorage;
   /** Runs after a sign-out, a refused token, a switch or a deactivation, to remove what was that member's alone. */
   onMemberLeft: () => Promise<void>;
+  /** Runs after `onMemberLeft`, with the user's member id in each organization. */
+  onAccountDeleted: (memberIds: string[]) => Promise<void>;
 }
 
-export function createSession({ server, secureStorage, onMemberLeft }: SessionOptions): Session {
+export function createSession({ server, secureStorage, onMemberLeft, onAccountDeleted }: SessionOptions): Session {
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
   // Session requests run one at a time, so that a slow refresh cannot undo a later switch.
   const runSerially = createSerialQueue();
@@ -161,8 +163,11 @@ export function createSession({ server, secureStorage, onMemberLeft }: SessionOp
       await closeSession();
     },
     deleteAccount: async () => {
+      const state = store.getState();
+      const memberships = 'profile' in state ? state.profile.memberships : [];
       await api.delete('/me');
       await closeSession();
+      await onAccountDeleted(memberships.map((membership) => membership.member_id));
     },
   };
 

@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
+import type { LedgerRow } from '@/outbox/overlay-ledger';
 
 import { BalanceFigure } from './balance-figure';
-import type { LedgerRow } from './ledger';
 import { LedgerList } from './ledger-list';
 import type { TransferType } from './transfer-form';
 import { TransferSheet } from './transfer-sheet';

@@ -13,9 +13,9 @@ import { CATEGORY_ICONS, ENTRY_TYPE_STYLES } from '@/features/entries/entry-styl
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
+import type { LedgerRow } from '@/outbox/overlay-ledger';
 import type { Tone } from '@/theme/use-colors';
 
-import type { LedgerRow } from './ledger';
 import type { LedgerState } from './use-ledger';
 
 const TYPE_STYLES: Record<LedgerRow['type'], { icon: IconName; tone: Tone }> = {

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStartedTrip } from '@test/builders';
-import { createFakeApi } from '@test/fake-api';
+import { createFakeApi, createNetworkError } from '@test/fake-api';
 import { buildCashBalance, buildMovement, installCashLedger } from '@test/fake-api/cash';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { setOnline } from '@test/network';
 import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 function createDriverApi(movements = [buildMovement()]) {
   const api = createFakeApi({ role: 'driver' });
@@ -38,6 +39,21 @@ describe('Cash tab', () => {
 
     expect(await screen.findByText('₹6,150.00')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Cash payment/ })).toHaveTextContent(/Waiting to sync.*\+₹3,150/);
+  });
+
+  it('still counts a payment when the signal is lost just after the server took it', async () => {
+    const api = createDriverApi();
+    const trip = buildStartedTrip({ driver_id: api.member.id });
+    installTripStore(api, [trip]);
+    await renderApp(`/trips/${trip.id}`, { api });
+    await pressButton('Record payment');
+    api.on('get', '/cash/members/{id}/ledger', () => Promise.reject(createNetworkError()));
+
+    await pressButton('Save payment');
+    await pressButton('Back');
+    await pressButton('Cash', 'tab');
+
+    expect(screen.getByText('₹6,150.00')).toBeOnTheScreen();
   });
 
   it('explains an empty ledger', async () => {

@@ -1,8 +1,7 @@
 import { usePagedList } from '@/api/use-paged-list';
 import type { QueryState } from '@/components/query-view';
+import { buildLedger, type LedgerRow } from '@/outbox/overlay-ledger';
 import { useUnsentEntries } from '@/outbox/use-unsent-entries';
-
-import { buildLedger, type LedgerRow } from './ledger';
 
 export interface LedgerState extends QueryState<LedgerRow[]> {
   balance: string | undefined;

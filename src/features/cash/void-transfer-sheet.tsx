@@ -13,8 +13,7 @@ import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
-
-import type { LedgerRow } from './ledger';
+import type { LedgerRow } from '@/outbox/overlay-ledger';
 
 export function VoidTransferSheet({ row, onClose }: { row: LedgerRow; onClose: () => void }): ReactElement {
   const catalog = useText();

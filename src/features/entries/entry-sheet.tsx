@@ -42,10 +42,10 @@ export function EntrySheet({ trip, initialType, subtitle, draft, onClose }: Entr
     resolver: zodResolver(createEntrySchema(trip, text, format)),
     defaultValues: applyDraft(getDefaultEntryValues(initialType, trip, member.id), draft),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const [type, createdAt] = useWatch({ control: form.control, name: ['type', 'createdAt'] });
   const labels = text.entries.actions[type];
-  const submit = useOutboxSubmit(form, {
+  const { submit, isBusy } = useOutboxSubmit(form, {
     enqueue: ({ entry, photoFile }) => actions.addEntry(entry, photoFile),
     successMessage: labels.saved,
     onSuccess: onClose,
@@ -66,7 +66,7 @@ export function EntrySheet({ trip, initialType, subtitle, draft, onClose }: Entr
       subtitle={subtitle}
       onClose={onClose}
       isDirty={isDirty || draft !== undefined}
-      footer={<Button label={labels.save} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label={labels.save} isLoading={isBusy} onPress={submit} />}
     >
       {NOTE_SHEET_TYPES.includes(type) && typeOptions.length > 1 && (
         <ChipGroup label={text.entries.form.type} options={typeOptions} value={type} onChange={changeType} />

@@ -31,8 +31,8 @@ export function VoidEntrySheet({ trip, entry, onClose }: VoidEntrySheetProps): R
     resolver: zodResolver(z.object({ reason: createReasonSchema(text) })),
     defaultValues: { reason: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const submit = useOutboxSubmit(form, {
+  const { isDirty } = form.formState;
+  const { submit, isBusy } = useOutboxSubmit(form, {
     enqueue: ({ reason }) => actions.voidEntry(entry, reason),
     successMessage: sheet.voided,
     onSuccess: onClose,
@@ -43,7 +43,7 @@ export function VoidEntrySheet({ trip, entry, onClose }: VoidEntrySheetProps): R
       subtitle={joinDetails(title, amount)}
       onClose={onClose}
       isDirty={isDirty}
-      footer={<Button variant="destructive" label={sheet.void} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button variant="destructive" label={sheet.void} isLoading={isBusy} onPress={submit} />}
     >
       <Text color="muted">{sheet.voidExplanation}</Text>
       <ReasonField control={form.control} name="reason" suggestions={sheet.commonReasons} />

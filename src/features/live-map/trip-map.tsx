@@ -5,6 +5,7 @@ import type { Trip } from '@/api/types';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import { useColors } from '@/theme/use-colors';
 
@@ -55,7 +56,7 @@ function StartedTripMap({ trip }: { trip: Trip }): ReactElement {
           icon="place"
           tone={tone}
           title={liveMap.lastPosition}
-          subtitle={`${format.dateTime(recorded_at)} · ${formatCoordinates(lastPosition)}`}
+          subtitle={joinDetails(format.dateTime(recorded_at), formatCoordinates(lastPosition))}
         >
           {isInProgress && <PositionStatus trip={trip} />}
         </Row>

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useDevice } from '@/device/context';
+import { removeUnusedPhotos } from '@/outbox/unused-photos';
 import { useMember } from '@/session/use-session';
 
-import { recoverDraft, removeUnusedPhotos } from './photo-draft';
+import { recoverDraft } from './photo-draft';
 import { useRecoveredDraftStore } from './use-recovered-draft';
 
 /** At launch, returns the member to the form that had the camera open when the system destroyed the app. */

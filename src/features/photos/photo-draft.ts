@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import type { Device } from '@/device/types';
 import { parseStoredJson } from '@/lib/stored-json';
-import { OUTBOX_KEY_PREFIX } from '@/outbox/outbox-storage';
 
 const DRAFT_KEY_PREFIX = 'photo-draft:';
 
@@ -33,15 +32,4 @@ export async function recoverDraft(device: Device, memberId: string): Promise<Re
     .catch(() => null);
   await removeDraft(memberId);
   return { ...draft, photoFile };
-}
-
-/** Deletes the photos of abandoned forms: those that no member's outbox item names. Call it before any form opens. */
-export async function removeUnusedPhotos({ photoFiles }: Device): Promise<void> {
-  const fileNames = await photoFiles.list();
-  if (fileNames.length === 0) return;
-
-  const itemKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(OUTBOX_KEY_PREFIX));
-  // Searching the stored text also protects the photo of an item that cannot be parsed.
-  const storedItems = (await AsyncStorage.multiGet(itemKeys)).map(([, json]) => json).join();
-  await Promise.all(fileNames.filter((fileName) => !storedItems.includes(fileName)).map(photoFiles.remove));
 }

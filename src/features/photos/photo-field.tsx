@@ -13,6 +13,7 @@ import { useMember } from '@/session/use-session';
 
 import { removeDraft, saveDraft, type PhotoDraft } from './photo-draft';
 import { PhotoThumbnail } from './photo-thumbnail';
+import { usePhotoStorage } from './use-photo-storage';
 
 interface PhotoFieldProps {
   label: string;
@@ -28,7 +29,8 @@ interface PhotoFieldProps {
 
 export function PhotoField({ label, value, onChange, error, isCompact, getDraft }: PhotoFieldProps): ReactElement {
   const { photos } = useText();
-  const { camera, photoFiles } = useDevice();
+  const { camera } = useDevice();
+  const storePhoto = usePhotoStorage(onChange);
   const memberId = useMember().id;
   const [isAttaching, setIsAttaching] = useState(false);
 
@@ -45,7 +47,7 @@ export function PhotoField({ label, value, onChange, error, isCompact, getDraft 
     try {
       await saveDraft(memberId, getDraft());
       const image = await pickImage().finally(() => removeDraft(memberId));
-      if (image) onChange(await photoFiles.save(image));
+      if (image) await storePhoto(image);
     } catch {
       showToast('error', photos.saveFailed);
     }

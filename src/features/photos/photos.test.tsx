@@ -5,7 +5,7 @@ import { createFakeApi, getToken } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { createFakeDevice } from '@test/fake-device';
 import { buildEntryItem, storeOutboxItems } from '@test/outbox-builders';
-import { renderApp, restartApp } from '@test/render-app';
+import { flushEffects, renderApp, restartApp } from '@test/render-app';
 
 function createDriver() {
   const api = createFakeApi({ role: 'driver' });
@@ -34,6 +34,18 @@ it('uploads a receipt with its expense', async () => {
   await saveExpenseWithPhoto();
 
   await waitFor(() => expect(driver.server.entries).toMatchObject([EXPENSE_WITH_PHOTO]));
+});
+
+it('does not save the expense while its photo is still being stored', async () => {
+  const driver = createDriver();
+  driver.device.photoFiles.save.mockReturnValue(new Promise(() => undefined));
+  await openCameraFromExpense(driver);
+  await flushEffects();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save expense' }));
+  await flushEffects();
+
+  expect(driver.server.entries).toEqual([]);
 });
 
 it('offers the gallery when the camera is denied', async () => {

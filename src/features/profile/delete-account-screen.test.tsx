@@ -1,7 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { createFakeApi } from '@test/fake-api';
+import { enqueuePings } from '@/tracking/ping-queue';
+import { buildFix, buildMember, buildStartedTrip } from '@test/builders';
+import { createFakeApi, createNetworkError } from '@test/fake-api';
 import { closeOrganization } from '@test/fake-api/account';
+import { createFakeDevice } from '@test/fake-device';
+import { buildEntryItem, storeOutboxItems } from '@test/outbox-builders';
 import { renderApp } from '@test/render-app';
 import { pressButton } from '@test/user-actions';
 
@@ -21,6 +26,26 @@ it('deletes the account after confirmation', async () => {
 
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   expect(api.getRequests('delete', '/me')).toHaveLength(1);
+});
+
+it('erases the account’s unsent items, photos and pings from the phone, and no other member’s', async () => {
+  const api = createApi('leave');
+  const device = createFakeDevice();
+  const trip = buildStartedTrip();
+  const otherMember = buildMember();
+  api.on('post', '/trips/{id}/entries', () => Promise.reject(createNetworkError()));
+  api.on('post', '/trips/{id}/pings', () => Promise.reject(createNetworkError()));
+  device.state.photoFiles = new Set(['own.jpg', 'other.jpg']);
+  await storeOutboxItems(api.member, [{ ...buildEntryItem(trip), photo_file: 'own.jpg' }]);
+  await storeOutboxItems(otherMember, [{ ...buildEntryItem(trip), photo_file: 'other.jpg' }]);
+  await enqueuePings({ memberId: api.member.id, tripId: trip.id }, [buildFix()]);
+  await renderApp('/delete-account', { api, device });
+
+  await pressButton('Delete account');
+  await pressButton('Delete for good');
+
+  expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining(api.member.id));
+  expect([...device.state.photoFiles]).toEqual(['other.jpg']);
 });
 
 it('deletes nothing when the confirmation is cancelled', async () => {

@@ -3,17 +3,23 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useApiQuery } from '@/api/use-api-query';
 import { useSubmitErrorHandler } from '@/api/use-submit-error-handler';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { MAX_NOTE_LENGTH, MAX_PLACE_LENGTH } from '@/features/entries/entry-form';
-import { createOdometerSchema } from '@/features/trips/odometer-rules';
+import {
+  createEndOdometerSchema,
+  createOdometerSchema,
+  createStartOdometerSchema,
+} from '@/features/trips/odometer-rules';
+import { useFormat } from '@/hooks/use-format';
 import { createDecimalSchema, createTextSchema } from '@/lib/field-schemas';
 import { MAX_AMOUNT } from '@/lib/pricing';
 import { useText } from '@/locales/use-text';
-import { getProblem, type EntryPayload, type OutboxItem } from '@/outbox/outbox-item';
+import { getProblem, isUnsentStart, type EntryPayload, type OutboxItem } from '@/outbox/outbox-item';
 import type { EntryItem } from '@/outbox/overlay-timeline';
 import { useOutbox } from '@/outbox/use-outbox';
 
@@ -32,6 +38,16 @@ export function isEditable(item: OutboxItem): item is EntryItem {
   return isInputError && item.stage === 'action' && item.kind !== 'void' && listFields(item).length > 0;
 }
 
+/** Checks a reading against the server's trip. The overlaid trip would include the actions that wait behind `item`. */
+function useOdometerSchema(item: EntryItem): z.ZodType<number, string> {
+  const text = useText();
+  const format = useFormat();
+  const trip = useApiQuery('/trips/{id}', { path: { id: item.trip.id } }).data;
+  if (isUnsentStart(item)) return createStartOdometerSchema(text, format, trip?.vehicle?.odometer_km ?? 0);
+  const startOdometerKm = trip?.start_odo ?? null;
+  return startOdometerKm === null ? createOdometerSchema(text) : createEndOdometerSchema(text, format, startOdometerKm);
+}
+
 interface EditItemSheetProps {
   item: EntryItem;
   reason: string;
@@ -46,10 +62,11 @@ export function EditItemSheet({ item, reason, onClose }: EditItemSheetProps): Re
   const fields = listFields(item);
   const payload: EditableValues = item.payload;
 
+  const odometerSchema = useOdometerSchema(item);
   const { required } = labels;
   const schema = z
     .object({
-      odometer: createOdometerSchema(text),
+      odometer: odometerSchema,
       amount: createDecimalSchema(text, { required, max: MAX_AMOUNT }),
       place: createTextSchema(text, { required, maxLength: MAX_PLACE_LENGTH }),
       text: createTextSchema(text, { maxLength: MAX_NOTE_LENGTH }),

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { EntryDescription } from '@/features/entries/describe-entry';
 import { useEntryDescriber } from '@/features/entries/use-entry-describer';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { OutboxItem } from '@/outbox/outbox-item';
 import { buildLocalEntry } from '@/outbox/overlay-timeline';
@@ -38,7 +39,7 @@ export function OutboxItemCard({ item, isBlocked }: OutboxItemCardProps): ReactE
         <IconTile name={icon} tone={item.state === 'rejected' ? 'error' : tone} />
         <View className="flex-1">
           <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption">{`${item.trip.number} · ${format.dateTime(item.created_at)}`}</Text>
+          <Text variant="caption">{joinDetails(item.trip.number, format.dateTime(item.created_at))}</Text>
           {detail ? (
             <Text variant="caption" numberOfLines={2}>
               {detail}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { Button } from '@/components/ui/button';
 import { confirmAction } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
@@ -23,9 +23,8 @@ function RejectedItem({ item }: { item: OutboxItem }): ReactElement {
   const { common, sync } = useText();
   const outbox = useOutbox();
   const reason = useRejectionReason(item);
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [editedItem, setEditedItem] = useState<EntryItem | null>(null);
-  const showError = (error: unknown): void => showToast('error', getErrorMessage(error));
 
   async function confirmDiscard(): Promise<void> {
     const { title, message, action, done } = sync.discard;

@@ -9,6 +9,7 @@ import { installTripStore } from '@test/fake-api/trip-store';
 import { setOnline } from '@test/network';
 import { buildPaymentItem, buildStartItem, storeOutboxItems } from '@test/outbox-builders';
 import { renderApp } from '@test/render-app';
+import { fillField, pressButton } from '@test/user-actions';
 
 function createDriverApi(overrides: Partial<Trip> = {}) {
   const api = createFakeApi({ role: 'driver' });
@@ -76,6 +77,18 @@ it('sends a start and the items behind it once its reading is edited', async () 
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   expect(server.entries).toMatchObject([{ odometer: 40_010 }, { type: 'payment' }]);
+});
+
+it('refuses an edited reading that is still below the vehicle’s, without sending it', async () => {
+  const { api, trip } = createDriverApi();
+  await storeOutboxItems(api.member, [buildStartItem(trip, 39_990)]);
+  await renderApp('/sync', { api });
+
+  await pressButton('Edit');
+  await fillField('Odometer', '39995');
+  await pressButton('Save and resend');
+
+  expect(api.getRequests('post', '/trips/{id}/status')).toHaveLength(1);
 });
 
 it('discards a rejected item after confirmation', async () => {

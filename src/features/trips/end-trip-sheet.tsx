@@ -98,10 +98,10 @@ export function EndTripSheet({ trip, draft, onClose }: EndTripSheetProps): React
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: applyDraft(EMPTY_VALUES, draft) });
   const { control } = form;
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const typedOdometer = useWatch({ control, name: 'odometer' });
   const { field: signatureField } = useController({ control, name: 'signature' });
-  const submit = useOutboxSubmit(form, {
+  const { submit, isBusy } = useOutboxSubmit(form, {
     enqueue: ({ odometer, signature, createdAt, photoFile }) =>
       actions.endTrip({ odometer, signature: signature || undefined, created_at: createdAt }, photoFile),
     successMessage: end.done,
@@ -114,7 +114,7 @@ export function EndTripSheet({ trip, draft, onClose }: EndTripSheetProps): React
       subtitle={joinDetails(trip.vehicle?.reg_no, onBehalfText)}
       onClose={onClose}
       isDirty={isDirty || draft !== undefined}
-      footer={<Button icon="sports-score" label={end.action} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button icon="sports-score" label={end.action} isLoading={isBusy} onPress={submit} />}
     >
       <LastPaymentPrompt trip={trip} />
       <FormFigureField

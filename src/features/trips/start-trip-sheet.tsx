@@ -52,9 +52,9 @@ export function StartTripSheet({ trip, draft, onClose, onStarted }: StartTripShe
     resolver: zodResolver(schema),
     defaultValues: applyDraft<StartTripValues>({ odometer: '', photoFile: null, createdAt: null }, draft),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const typedOdometer = useWatch({ control: form.control, name: 'odometer' });
-  const submit = useOutboxSubmit(form, {
+  const { submit, isBusy } = useOutboxSubmit(form, {
     enqueue: ({ odometer, createdAt, photoFile }) => actions.startTrip({ odometer, created_at: createdAt }, photoFile),
     successMessage: start.done,
     onSuccess: () => {
@@ -82,9 +82,7 @@ export function StartTripSheet({ trip, draft, onClose, onStarted }: StartTripShe
       subtitle={joinDetails(trip.vehicle?.reg_no, onBehalfText)}
       onClose={onClose}
       isDirty={isDirty || draft !== undefined}
-      footer={
-        <Button variant="accent" icon="play-arrow" label={start.action} isLoading={isSubmitting} onPress={submit} />
-      }
+      footer={<Button variant="accent" icon="play-arrow" label={start.action} isLoading={isBusy} onPress={submit} />}
     >
       {format.localDate(trip.start_at) > format.localDate() && (
         <Banner tone="warning" icon="event" title={start.early(format.dateTime(trip.start_at))} />

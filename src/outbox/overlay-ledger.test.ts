@@ -1,7 +1,7 @@
 import { buildEntry } from '@test/builders';
 import { buildMovement } from '@test/fake-api/cash';
 
-import { buildLedger } from './ledger';
+import { buildLedger } from './overlay-ledger';
 
 const MEMBER_ID = 'driver';
 const advance = buildMovement();
