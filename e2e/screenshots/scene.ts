@@ -38,10 +38,15 @@ export function waitForStableDocument(page: Page) {
   );
 }
 
+/** A skeleton, in any language. A submitting button's spinner is hidden from this role. */
+function getLoadingIndicator(page: Page) {
+  return page.getByRole('progressbar').first();
+}
+
 export async function waitUntilLoaded(page: Page) {
   await page.getByRole('heading').first().waitFor();
   await waitForStableDocument(page);
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  await getLoadingIndicator(page).waitFor({ state: 'hidden' });
   await waitForStableDocument(page);
 }
 
@@ -63,7 +68,7 @@ async function visitQueryStates(page: Page, url: string, visitState: StateVisito
   };
   await page.route(API_URL_PATTERN, interceptRead);
   await page.goto(url);
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await getLoadingIndicator(page).waitFor();
   await visitState(page, 'loading');
 
   failReads();

@@ -49,17 +49,24 @@ export const goOnline: Step = (page) => page.context().setOffline(false);
 export const stallWrites: Step = (page) =>
   page.route(API_URL_PATTERN, (route) => (route.request().method() === 'GET' ? route.fallback() : undefined));
 
-/** Answers every later entry as the server does once the office has closed the trip. */
-export const rejectEntries: Step = (page) =>
-  page.route('**/entries', (route) =>
-    route.request().method() === 'POST' ? respondWithProblem(route, 409, 'trip_closed') : route.fallback(),
-  );
+/** Returns online, refuses the queued entry with `code`, and waits until the app shows that. */
+export function rejectQueuedEntry(code: ErrorCode): Step {
+  return async (page) => {
+    await page.route('**/entries', (route) =>
+      route.request().method() === 'POST' ? respondWithProblem(route, 409, code) : route.fallback(),
+    );
+    await goOnline(page);
+    await page.getByRole('button', { name: 'Not synced (1)' }).waitFor();
+  };
+}
 
-/** Keeps the toast that reads `message` on screen by pressing on it. */
+/** Keeps the toast that reads `message` on screen by starting to drag it. It must be a scene's last step. */
 export function holdToast(message: string | RegExp): Step {
   return async (page) => {
-    await page.getByText(message).last().hover();
+    const toast = page.getByText(message).last().locator('..');
+    await toast.hover({ position: { x: 8, y: 16 } });
     await page.mouse.down();
+    await toast.hover({ position: { x: 8, y: 22 } });
   };
 }
 

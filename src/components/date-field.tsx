@@ -18,12 +18,20 @@ interface PickerBoxProps {
   /** Where the picker opens: YYYY-MM-DD or HH:mm. */
   pickerValue: string;
   valueText?: string;
+  placeholder: string;
   hasError: boolean;
   onChange: (value: string) => void;
 }
 
-function PickerBox({ mode, label, pickerValue, valueText, hasError, onChange }: PickerBoxProps): ReactElement {
-  const { common } = useText();
+function PickerBox({
+  mode,
+  label,
+  pickerValue,
+  valueText,
+  placeholder,
+  hasError,
+  onChange,
+}: PickerBoxProps): ReactElement {
   const { DateTimePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -31,7 +39,7 @@ function PickerBox({ mode, label, pickerValue, valueText, hasError, onChange }: 
       <SelectBox
         label={label}
         valueText={valueText}
-        placeholder={mode === 'date' ? common.selectDate : common.time}
+        placeholder={placeholder}
         icon={mode === 'date' ? 'event' : 'schedule'}
         hasError={hasError}
         onPress={() => {
@@ -77,6 +85,7 @@ export function DateField({
           label={fieldProps.label}
           pickerValue={value ?? format.localDate()}
           valueText={value ? format.fullDate(value) : undefined}
+          placeholder={common.selectDate}
           hasError={Boolean(fieldProps.error)}
           onChange={onChange}
         />
@@ -103,6 +112,7 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateFieldProps
           label={common.dateOf(fieldProps.label)}
           pickerValue={date}
           valueText={value ? format.relativeDate(date) : undefined}
+          placeholder={common.date}
           hasError={hasError}
           onChange={(pickedDate) => onChange(toInstant(pickedDate, time, format.timeZone))}
         />
@@ -111,6 +121,7 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateFieldProps
           label={common.timeOf(fieldProps.label)}
           pickerValue={time}
           valueText={value ? format.time(value) : undefined}
+          placeholder={common.time}
           hasError={hasError}
           onChange={(pickedTime) => onChange(toInstant(date, pickedTime, format.timeZone))}
         />

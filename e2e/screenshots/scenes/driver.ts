@@ -1,5 +1,7 @@
 import type { Scene } from '../scene';
-import { attachPhoto, closeSheet, fill, goOffline, goOnline, holdToast, press, rejectEntries } from '../steps';
+import { attachPhoto, closeSheet, fill, goOffline, holdToast, press, rejectQueuedEntry, scrollDown } from '../steps';
+
+const queuePayment = [goOffline, press('Record payment'), press('Save payment')];
 
 export const DRIVER_SCENES: Scene[] = [
   {
@@ -62,7 +64,7 @@ export const DRIVER_SCENES: Scene[] = [
     states: {
       'expense-invalid': [goOffline, press('Add expense'), press('Save expense')],
       'expense-photo': [fill('Amount (₹)', '2000'), attachPhoto('Receipt')],
-      pending: [press('Save expense')],
+      pending: [press('Save expense'), scrollDown],
       'photo-viewer': [press('View photo')],
       'sync-pending': [closeSheet, press(/Pending sync/)],
     },
@@ -72,15 +74,24 @@ export const DRIVER_SCENES: Scene[] = [
     account: 'driver',
     path: '/trips/{liveTrip}',
     states: {
-      done: [goOffline, press('Record payment'), press('Save payment'), holdToast('Payment recorded')],
-      timeline: [
-        rejectEntries,
-        goOnline,
-        (page) => page.mouse.up(),
-        (page) => page.getByRole('button', { name: 'Not synced (1)' }).waitFor(),
-      ],
-      sync: [press(/Not synced \(/)],
+      timeline: [...queuePayment, rejectQueuedEntry('validation_failed'), scrollDown],
+      sync: [press('Not synced (1)')],
+      edit: [press('Edit')],
+      discard: [closeSheet, press('Discard')],
     },
+  },
+  {
+    name: 'payment',
+    account: 'driver',
+    path: '/trips/{liveTrip}',
+    states: { done: [...queuePayment, holdToast('Payment recorded')] },
+  },
+  {
+    name: 'camera',
+    account: 'driver',
+    path: '/trips/{liveTrip}',
+    storage: { 'preview:camera-access': 'denied' },
+    states: { denied: [press('Add expense'), press('Receipt'), holdToast(/camera is blocked/)] },
   },
   { name: 'sync-empty', account: 'driver', path: '/sync' },
   { name: 'cash', account: 'driver', path: '/my-cash', hasQuery: true },

@@ -2,6 +2,7 @@ import type { Scene } from '../scene';
 import { ACCOUNT_SCENES } from './account';
 import { DRIVER_SCENES } from './driver';
 import { EXTREME_SCENES } from './extreme';
+import { HINDI_SCENES } from './hindi';
 import { REPORT_SCENES } from './reports';
 import { SALES_SCENES } from './sales';
 import { TEAM_SCENES } from './team';
@@ -15,4 +16,5 @@ export const SCENES_BY_AREA: Record<string, Scene[]> = {
   team: TEAM_SCENES,
   reports: REPORT_SCENES,
   extreme: EXTREME_SCENES,
+  hindi: HINDI_SCENES,
 };

@@ -46,6 +46,7 @@ export const REPORT_SCENES: Scene[] = [
     states: {
       loaded: [],
       receive: [press('Receive cash')],
+      advance: [closeSheet, press('Give advance')],
       adjust: [closeSheet, press('Adjust balance')],
       void: [closeSheet, press(/^Advance from office/)],
     },

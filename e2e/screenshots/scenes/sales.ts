@@ -93,5 +93,5 @@ export const SALES_SCENES: Scene[] = [
   { name: 'booking-form', path: '/trips/form', states: { loaded: [], invalid: [press('Book trip')] } },
   { name: 'trip-edit', path: '/trips/form/{liveTrip}' },
   { name: 'trip-edit-locked', path: '/trips/form/{closedTrip}' },
-  { name: 'trip-price', path: '/trips/{unassignedTrip}/price' },
+  { name: 'trip-price', path: '/trips/{unassignedTrip}/price', states: { loaded: [], rates: [press('All rates')] } },
 ];

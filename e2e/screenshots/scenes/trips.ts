@@ -11,7 +11,7 @@ export const TRIP_SCENES: Scene[] = [
     states: {
       loaded: [],
       'status-filter': [press('Status')],
-      'date-range': [closeSheet, press('Date'), press('Choose dates')],
+      'date-range': [closeSheet, press('Today onwards'), press('Choose dates')],
       'no-match': [closeSheet, searchWithoutMatch],
     },
   },
@@ -63,6 +63,9 @@ export const TRIP_SCENES: Scene[] = [
       submitting: [stallWrites, press('Close trip')],
     },
   },
+  { name: 'assignment', path: '/trips?view=schedule', states: { busy: [press(/^Assign T-/)] } },
+  { name: 'no-route', path: '/trips/{unassignedTrip}?tab=map' },
+  { name: 'not-found', path: '/trips/00000000-0000-4000-8000-000000000000' },
   { name: 'closed', path: '/trips/{closedTrip}' },
   {
     name: 'cancelled',

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -19,10 +19,14 @@ export function showToast(type: ToastType, message: string): void {
 
 function ToastCard({ type, message }: { type: ToastType; message?: string }): ReactElement {
   return (
-    <View className="max-w-[92%] flex-row items-center gap-2.5 rounded-[14px] border border-input-border bg-surface px-4 py-3 shadow-md">
+    <Pressable
+      accessible={false}
+      onPress={() => Toast.hide()}
+      className="max-w-[92%] flex-row items-center gap-2.5 rounded-[14px] border border-input-border bg-surface px-4 py-3 shadow-md"
+    >
       <Icon name={type === 'success' ? 'check-circle' : 'error'} color={type} />
       <Text className="shrink font-semibold">{message}</Text>
-    </View>
+    </Pressable>
   );
 }
 
@@ -32,5 +36,5 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} onPress={() => Toast.hide()} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />;
 }

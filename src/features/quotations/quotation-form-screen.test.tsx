@@ -189,6 +189,6 @@ describe('a duplicate', () => {
 
     await renderForm(`?duplicateId=${source.id}`, [source]);
 
-    expect(await screen.findByLabelText('Start date: Select date')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Start date: Date')).toBeOnTheScreen();
   });
 });

@@ -23,6 +23,7 @@ export const common = {
   dateOf: (label: string) => `${label} date`,
   timeOf: (label: string) => `${label} time`,
   selectDate: 'Select date',
+  date: 'Date',
   time: 'Time',
   optional: (label: string) => `${label} (optional)`,
   minutes: (count: number) => `${count} min`,

@@ -27,6 +27,7 @@ export const common: Catalog['common'] = {
   dateOf: (label) => `${label}: तारीख`,
   timeOf: (label) => `${label}: समय`,
   selectDate: 'तारीख चुनें',
+  date: 'तारीख',
   time: 'समय',
   optional: (label) => `${label} (ज़रूरी नहीं)`,
   minutes: (count) => `${count} मिनट`,
