@@ -38,7 +38,7 @@ function MovementRow({ row, onPress }: { row: LedgerRow; onPress?: () => void })
       title={row.category ? entries.categories[row.category] : text.types[row.type]}
       subtitle={joinDetails(format.time(row.created_at), row.trip_number, row.note)}
       trailing={
-        <View className="max-w-[45%] items-end">
+        <View className="max-w-full items-end">
           <Text
             variant="rowTitle"
             color={row.voided ? 'muted' : changeColor}
