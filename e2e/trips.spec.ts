@@ -9,7 +9,7 @@ import {
   expect,
   test,
 } from './support';
-import { pickValue } from './support/booking-form';
+import { getVisibleText, pickValue } from './support/booking-form';
 import { chooseTripAction, getEntryRow, getSheet, openSheet, submitReading } from './support/trip-detail';
 import type { Account } from '../dev/api/accounts';
 
@@ -128,7 +128,7 @@ test('returns to the trip after changing its drop on the road', async ({ owner, 
   await page.getByRole('button', { name: 'Save changes' }).click();
 
   await expect(page.getByRole('heading', { name: 'T-0001' })).toBeVisible();
-  await expect(page.getByText('Agra Fort', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Agra Fort')).toBeVisible();
 });
 
 test('corrects the end reading and with it the vehicle’s odometer', async ({ owner, driver, openPage }) => {
@@ -155,6 +155,17 @@ test('writes off the balance and frees the driver when closing', async ({ owner,
   await expect(getEntryRow(page, 'Trip closed')).toContainText('₹3,150 written off');
   const closedTrip = await owner.api.get('/trips/{id}', { path: { id: trip.id } });
   expect(Date.parse(closedTrip.end_at)).toBeLessThan(Date.parse(trip.end_at));
+});
+
+test('opens the timeline of a trip that was started without a connection', async ({ owner, driver, openPage }) => {
+  await createScheduledTrip(owner, driver);
+  const page = await openPage(driver, '/my-trips');
+  await page.getByRole('button', { name: 'Start trip' }).waitFor();
+  await page.context().setOffline(true);
+
+  await submitReading(page, 'Start', '40010');
+
+  await expect(getEntryRow(page, 'Trip started')).toBeInViewport();
 });
 
 test('opens a long timeline at its newest entry', async ({ owner, driver, openPage }) => {

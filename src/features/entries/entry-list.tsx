@@ -50,6 +50,7 @@ interface EntryListProps {
   footer?: ReactElement;
   empty?: ReactElement;
   onRefresh: () => unknown;
+  onLoad?: () => void;
   ref?: Ref<FlashListRef<EntryListItem>>;
 }
 
@@ -62,6 +63,7 @@ export function EntryList({
   footer,
   empty,
   onRefresh,
+  onLoad,
   ref,
 }: EntryListProps): ReactElement {
   const refresh = useRefresh(onRefresh);
@@ -97,6 +99,7 @@ export function EntryList({
         ListEmptyComponent={empty}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
         maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={onLoad}
         {...refresh}
       />
       {openItem?.kind === 'entry' && (

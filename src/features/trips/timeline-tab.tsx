@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { Trip } from '@/api/types';
 import { QueryView } from '@/components/query-view';
@@ -31,10 +31,12 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
 
   // During a trip the newest entry is the one that matters, so the list follows it.
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
+  // Scrolling before the list has laid out its rows throws.
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const followedClientId = trip.status === 'in_progress' ? entries.at(-1)?.client_id : undefined;
   useEffect(() => {
-    if (followedClientId) listRef.current?.scrollToEnd();
-  }, [followedClientId]);
+    if (isListLoaded && followedClientId) listRef.current?.scrollToEnd();
+  }, [isListLoaded, followedClientId]);
 
   return (
     <EntryList
@@ -45,6 +47,7 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
       header={<TimelineNotices trip={trip} />}
       empty={<EmptyState icon="route" title={timeline.empty} message={timeline.emptyMessage} />}
       onRefresh={onRefresh}
+      onLoad={() => setIsListLoaded(true)}
     />
   );
 }
