@@ -63,6 +63,15 @@ describe('End trip', () => {
     expect(screen.getByText('300 km')).toBeOnTheScreen();
   });
 
+  it('leads the driver back to My Trips afterwards', async () => {
+    await renderDriverTrip(buildStartedTrip());
+    await submitReading('End', '40310');
+
+    await pressButton('Back to My Trips');
+
+    expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeOnTheScreen();
+  });
+
   it('refuses a trip of more than 3,000 km', async () => {
     await renderDriverTrip(buildStartedTrip());
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -52,12 +53,21 @@ function EntryTile({ type, onPress }: { type: TileType; onPress: () => void }): 
         color="foreground"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
         className="text-center font-semibold"
       >
         {entries.types[type]}
       </Text>
     </Pressable>
   );
+}
+
+/** Puts the way to a driver's next trip within reach of the thumb, which the header's Back is not. */
+function MyTripsButton(): ReactElement {
+  const { myTrips } = useText();
+  const navigation = useNavigation();
+  const openMyTrips = (): void => navigation.navigate('Tabs', { screen: 'MyTrips' }, { pop: true });
+  return <Button icon="route" label={myTrips.goBack} onPress={openMyTrips} />;
 }
 
 /** The step that moves the trip on. Starting and ending are the driver's, so the office sees them subdued. */
@@ -87,7 +97,7 @@ function NextStepButton({ trip, onOpenSheet }: TripFooterProps): ReactElement | 
         />
       );
     case 'completed':
-      if (!hasAccess(member, 'office')) return null;
+      if (!hasAccess(member, 'office')) return <MyTripsButton />;
       return <Button icon="lock" label={close.action} onPress={() => onOpenSheet('close')} />;
     default:
       return null;

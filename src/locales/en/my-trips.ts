@@ -11,5 +11,6 @@ export const myTrips = {
   lateBy: 'Late by',
   onTheRoad: 'On the road',
   toCollect: 'To collect',
+  goBack: 'Back to My Trips',
   openTrip: 'Open trip',
 };

@@ -13,5 +13,6 @@ export const myTrips: Catalog['myTrips'] = {
   lateBy: 'देरी',
   onTheRoad: 'रास्ते में',
   toCollect: 'लेना है',
+  goBack: 'मेरी ट्रिप पर लौटें',
   openTrip: 'ट्रिप खोलें',
 };
