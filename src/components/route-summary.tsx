@@ -46,6 +46,7 @@ function Stop({ kind, name, timeText, isOnHeader }: StopProps): ReactElement {
           <Text
             variant="caption"
             color={isOnHeader ? 'on-header-muted' : 'muted'}
+            maxFontSizeMultiplier={1.3}
             className="max-w-[50%] pt-0.5 text-right"
           >
             {timeText}

@@ -54,7 +54,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
       <View className="flex-1 justify-center gap-0.5">
         <View className="flex-row gap-3">
           <Text className="flex-1 font-semibold">{describeActivity(activity, text, format)}</Text>
-          <Text variant="caption" className="pt-0.5">
+          <Text variant="caption" maxFontSizeMultiplier={1.2} className="pt-0.5">
             {format.time(activity.at)}
           </Text>
         </View>

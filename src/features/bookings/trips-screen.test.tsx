@@ -51,7 +51,7 @@ describe('the Trips tab', () => {
     const interval = { start_at: '2020-03-02T04:30:00Z', end_at: '2020-03-02T12:30:00Z' };
     await renderTrips('/trips', [buildTrip({ number: 'T-0009', status: 'closed', ...interval })]);
 
-    await fillField('Number, customer or place', '9');
+    await fillField('Search no., customer or place', '9');
 
     expect(await screen.findByText(/T-0009/)).toBeOnTheScreen();
   });

@@ -63,19 +63,19 @@ export function DashboardScreen({ navigation }: ScreenPropsOf<'Dashboard'>): Rea
         {(dashboard) => (
           <ScrollPage onRefresh={() => Promise.all([query.refetch(), activeTrips.refetch()])}>
             <TodayCard counts={dashboard.today} />
-            <View className="flex-row gap-2.5">
+            <View className="flex-row flex-wrap gap-2.5">
               <Button
                 label={text.newQuotation}
                 icon="add"
                 onPress={() => navigation.navigate('QuotationForm')}
-                className="flex-1 gap-1.5 px-1"
+                className="min-w-[45%] grow gap-1.5 px-1"
               />
               <Button
                 label={text.newCustomer}
                 icon="person-add-alt"
                 variant="secondary"
                 onPress={() => navigation.navigate('CustomerForm')}
-                className="flex-1 gap-1.5 px-1"
+                className="min-w-[45%] grow gap-1.5 px-1"
               />
             </View>
             <FirstSteps progress={dashboard.first_steps} />

@@ -30,7 +30,9 @@ export function DriverTripCard({ trip, children }: PropsWithChildren<{ trip: Tri
             <Text variant="rowTitle" numberOfLines={2}>
               {trip.customer.name}
             </Text>
-            <Text variant="caption">{joinDetails(trip.number, common.passengers(trip.pax))}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {joinDetails(trip.number, common.passengers(trip.pax))}
+            </Text>
           </View>
           <TripStatusBadge trip={trip} />
         </View>

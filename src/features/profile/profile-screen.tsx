@@ -31,10 +31,10 @@ function Identity(): ReactElement {
     <View className="flex-row items-center gap-3 rounded-2xl bg-header-raised p-3.5">
       <Avatar name={getMemberName(member)} variant="header" />
       <View className="flex-1">
-        <Text variant="rowTitle" color="on-header" numberOfLines={1}>
+        <Text variant="rowTitle" color="on-header" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {profile.membership(common.roles[member.role], organization.name)}
         </Text>
-        <Text variant="caption" color="on-header-muted" numberOfLines={1}>
+        <Text variant="caption" color="on-header-muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {member.email}
         </Text>
       </View>

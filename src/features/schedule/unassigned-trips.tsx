@@ -28,7 +28,7 @@ export function UnassignedTrips({ trips, date, onAssign }: UnassignedTripsProps)
   const { schedule, common } = text;
   const format = useFormat();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   if (trips.length === 0) return null;
 
   const cardWidth = width - 2 * PAGE_PADDING - (trips.length > 1 ? PEEK_WIDTH : 0);
@@ -40,7 +40,7 @@ export function UnassignedTrips({ trips, date, onAssign }: UnassignedTripsProps)
       <Card className="flex-1 flex-row items-center p-0 pr-3.5">
         <View className="flex-1">
           <Row
-            icon={width < 360 ? undefined : 'person-search'}
+            icon={width / fontScale < 360 ? undefined : 'person-search'}
             tone="warning"
             title={schedule.unassigned(trip.number)}
             subtitle={text.trips.interval(formatTime(trip.start_at), formatTime(trip.end_at))}

@@ -53,7 +53,12 @@ function ResourceTab({ kind, selectedName, isActive, onPress }: ResourceTabProps
       )}
     >
       <Text variant="caption">{trips[kind]}</Text>
-      <Text variant="rowTitle" color={selectedName ? 'foreground' : 'muted'} numberOfLines={1}>
+      <Text
+        variant="rowTitle"
+        color={selectedName ? 'foreground' : 'muted'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {selectedName ?? trips.assign.notChosen}
       </Text>
     </Pressable>
