@@ -13,8 +13,8 @@ const CONFLICT = {
   end_at: '2026-03-02T12:30:00Z',
 };
 
-async function openAssignSheet(availability = {}) {
-  const { api, store } = await renderTrip(buildTrip({ status: 'unassigned' }));
+async function openAssignSheet(availability = {}, tripOverrides = {}) {
+  const { api, store } = await renderTrip(buildTrip({ status: 'unassigned', ...tripOverrides }));
   installAssignment(api, store, availability);
   await pressButton('Assign driver and vehicle');
   return { api, store };
@@ -33,6 +33,17 @@ it('assigns the chosen driver with a free vehicle of the booked type', async () 
 
   expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
   expect(store.trips[0]).toMatchObject({ driver_id: 'driver-1', vehicle_id: 'free' });
+});
+
+it('suggests the smallest vehicle when any type will do', async () => {
+  const vehicles = [
+    buildVehicleOption({ id: 'coach', reg_no: 'RJ 14 PD 1188', type: 'Coach', seats: 27 }),
+    buildVehicleOption({ id: 'sedan', reg_no: 'RJ 45 TB 3310', type: 'Sedan', seats: 4 }),
+  ];
+
+  await openAssignSheet({ vehicles }, { vehicle_type: '' });
+
+  expect(await screen.findByRole('tab', { name: /RJ 45 TB 3310/ })).toBeOnTheScreen();
 });
 
 it('does not assign the suggested vehicle before anything is chosen', async () => {

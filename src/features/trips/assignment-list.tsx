@@ -87,7 +87,7 @@ export function AssignmentList({ kind, options, selectedId, onSelect, onAdd }: A
       <EmptyState
         icon={icon}
         title={labels.empty}
-        message={onAdd ? undefined : fleet.drivers.emptyForAdminMessage}
+        message={onAdd ? labels.emptyMessage : fleet.drivers.emptyForAdminMessage}
         action={onAdd && { label: addLabel, icon: 'add', onPress: onAdd }}
       />
     );

@@ -59,11 +59,12 @@ export function listAssignmentOptions(
   };
 }
 
-/** Returns the first free vehicle of the booked type that raises no warning. */
+/** Returns the smallest free vehicle that raises no warning, of the booked type if the trip names one. */
 export function findSuggestedVehicleId(vehicles: Availability['vehicles'], trip: Trip): string | null {
-  const suggestion = vehicles.find(
-    ({ type, conflict, warnings }) =>
-      !conflict && warnings.length === 0 && type.toLowerCase() === trip.vehicle_type.toLowerCase(),
-  );
+  const bookedType = trip.vehicle_type.toLowerCase();
+  const [suggestion] = vehicles
+    .filter(({ conflict, warnings }) => !conflict && warnings.length === 0)
+    .filter(({ type }) => bookedType === '' || type.toLowerCase() === bookedType)
+    .sort((first, second) => first.seats - second.seats);
   return suggestion?.id ?? null;
 }
