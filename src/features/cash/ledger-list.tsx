@@ -47,7 +47,7 @@ function MovementRow({ row, onPress }: { row: LedgerRow; onPress?: () => void })
             {format.signedMoney(row.change)}
           </Text>
           {!row.voided && (
-            <Text variant="caption" className="text-right">
+            <Text variant="caption" maxFontSizeMultiplier={1.2} className="text-right">
               {text.balanceAfter(format.shortMoney(row.balance))}
             </Text>
           )}

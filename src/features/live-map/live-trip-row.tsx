@@ -26,7 +26,7 @@ export function LiveTripRow({ trip, onPress }: { trip: Trip; onPress: () => void
         title={joinDetails(trip.vehicle?.reg_no, trip.driver?.name)}
         onPress={onPress}
       >
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {joinDetails(trip.number, trips.route(trip.pickup, trip.drop))}
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
