@@ -31,7 +31,7 @@ it.each([
   ['41311', '41310', 'The trip started at 41,311\u00A0km. Enter that or more.'],
   ['4001', '41310', 'That makes the trip longer than 3,000\u00A0km. Check the reading.'],
   ['40010', '41310', 'That is the reading already recorded'],
-  ['', '41310', 'Enter the odometer reading'],
+  ['', '41310', 'Odometer required'],
   ['40010', '40310', undefined],
   ['4001', '4131', undefined],
 ])('checks readings corrected to %j and %j', (start_odo, end_odo, expected) => {
