@@ -1459,6 +1459,7 @@ components:
         - unauthenticated
         - unavailable
         - validation_failed
+        - vehicle_changed
         - vehicle_inactive
         - write_off_unconfirmed
       type: string
@@ -1559,6 +1560,8 @@ components:
           $ref: "#/components/schemas/NoParams"
         validation_failed:
           $ref: "#/components/schemas/NoParams"
+        vehicle_changed:
+          $ref: "#/components/schemas/NoParams"
         vehicle_inactive:
           $ref: "#/components/schemas/NoParams"
         write_off_unconfirmed:
@@ -1611,6 +1614,7 @@ components:
         - unauthenticated
         - unavailable
         - validation_failed
+        - vehicle_changed
         - vehicle_inactive
         - write_off_unconfirmed
       type: object
@@ -3195,6 +3199,10 @@ components:
         text:
           description: "Required to cancel: the reason."
           maxLength: 2000
+          type: string
+        vehicle_id:
+          description: "On starting: the vehicle that the reading is from."
+          format: uuid
           type: string
       required:
         - status

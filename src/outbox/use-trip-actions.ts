@@ -45,7 +45,14 @@ export function useTripActions(trip: Trip): TripActions {
     addEntry: ({ created_at, ...input }, photoFile) =>
       enqueue({ kind: 'entry', payload: { ...input, ...position } }, photoFile, created_at),
     startTrip: ({ created_at, ...input }, photoFile) =>
-      enqueue({ kind: 'status', payload: { ...input, ...position, status: 'in_progress' } }, photoFile, created_at),
+      enqueue(
+        {
+          kind: 'status',
+          payload: { ...input, ...position, status: 'in_progress', vehicle_id: trip.vehicle_id ?? undefined },
+        },
+        photoFile,
+        created_at,
+      ),
     endTrip: ({ created_at, ...input }, photoFile) =>
       enqueue({ kind: 'status', payload: { ...input, ...position, status: 'completed' } }, photoFile, created_at),
     voidEntry: (entry, reason) => enqueue({ kind: 'void', payload: { entry_client_id: entry.client_id, reason } }),

@@ -25,6 +25,7 @@ var (
 var (
 	errDriverUnavailable  = apierror.Define(http.StatusConflict, "driver_unavailable")
 	errVehicleInactive    = apierror.Define(http.StatusConflict, "vehicle_inactive")
+	errVehicleChanged     = apierror.Define(http.StatusConflict, "vehicle_changed")
 	errAssignmentConflict = apierror.DefineWithParams[AssignmentConflictParams](http.StatusConflict, "assignment_conflict")
 	errOtherTripActive    = apierror.DefineWithParams[OtherTripParams](http.StatusConflict, "other_trip_in_progress")
 )

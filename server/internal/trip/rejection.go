@@ -15,7 +15,7 @@ import (
 )
 
 // tripChangedKinds are the rejections that mean the office changed the trip while its driver was offline.
-var tripChangedKinds = []apierror.Kind{errReassigned, errUnassigned, errCancelled, errClosed, errEnded}
+var tripChangedKinds = []apierror.Kind{errReassigned, errUnassigned, errCancelled, errClosed, errEnded, errVehicleChanged}
 
 // logRejection returns rejection. If it refused a driver's action on a trip that the office has since changed, the
 // action's content is first written to the activity log, once per client_id, so that the office can re-enter it.

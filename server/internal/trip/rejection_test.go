@@ -128,3 +128,26 @@ func TestAnotherMemberCannotVoidARejectedPayment(t *testing.T) {
 
 	assert.Len(t, f.listRejections(), 1)
 }
+
+func TestStartOnAReplacedVehicleIsRejectedAndLogged(t *testing.T) {
+	f := newFixture(t, model.TripScheduled)
+	f.assign(f.tripID, &f.driver.Member.ID, new(f.owner.CreateVehicle().ID)).RequireStatus(http.StatusOK)
+
+	response := f.driver.PostStatus(f.tripID, model.TripInProgress,
+		object{"odometer": testutil.StartOdometerKm, "vehicle_id": f.vehicleID})
+
+	response.RequireProblem(http.StatusConflict, "vehicle_changed")
+	assert.Len(t, f.listRejections(), 1)
+}
+
+func TestRejectedStartSucceedsOnceItsVehicleIsAssignedAgain(t *testing.T) {
+	f := newFixture(t, model.TripScheduled)
+	start := object{"client_id": uuid.New(), "odometer": testutil.StartOdometerKm, "vehicle_id": f.vehicleID}
+	f.assign(f.tripID, &f.driver.Member.ID, new(f.owner.CreateVehicle().ID)).RequireStatus(http.StatusOK)
+	f.driver.PostStatus(f.tripID, model.TripInProgress, start).RequireStatus(http.StatusConflict)
+	f.assign(f.tripID, &f.driver.Member.ID, &f.vehicleID).RequireStatus(http.StatusOK)
+
+	f.driver.PostStatus(f.tripID, model.TripInProgress, start).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, model.TripInProgress, f.getTrip().Status)
+}

@@ -25,6 +25,7 @@ type TripStatusRequest struct {
 	Capture
 	Status          targetStatus `json:"status"`
 	Odometer        *int         `json:"odometer,omitempty" minimum:"0" maximum:"9999999" doc:"Required to start and to end."`
+	VehicleID       *uuid.UUID   `json:"vehicle_id,omitempty" format:"uuid" doc:"On starting: the vehicle that the reading is from."`
 	Text            string       `json:"text,omitempty" maxLength:"2000" doc:"Required to cancel: the reason."`
 	Signature       string       `json:"signature,omitempty" maxLength:"16000" pattern:"^[ML0-9 ]*$" doc:"On ending: the guest's signature as SVG path data."`
 	ConfirmWriteOff bool         `json:"confirm_write_off,omitzero" doc:"Required to close with a balance due, which is written off."`
@@ -43,6 +44,7 @@ func (r TripStatusRequest) validate(actor model.Actor) error {
 	}
 	return validateFields("status "+string(status), []fieldRule{
 		{name: "odometer", isPresent: r.Odometer != nil, isRequired: !isCancel && !isClose},
+		{name: "vehicle_id", isPresent: r.VehicleID != nil, isAllowed: status == model.TripInProgress},
 		{name: "text", isPresent: r.Text != "", isRequired: isCancel, isAllowed: true},
 		{name: "signature", isPresent: r.Signature != "", isAllowed: status == model.TripCompleted},
 		{name: "confirm_write_off", isPresent: r.ConfirmWriteOff, isAllowed: isClose},
@@ -118,7 +120,7 @@ func (s Service) applyStatus(
 	var after model.Trip
 	switch *entry.Status {
 	case model.TripInProgress:
-		after, err = startTrip(tx, before, entry)
+		after, err = startTrip(tx, before, entry, request.VehicleID)
 	case model.TripCompleted:
 		entry.CreatedAt = clampToEarliest(entry.CreatedAt, before.StartedAt)
 		after, err = endTrip(tx, actor, before, entry)

@@ -15,9 +15,13 @@ import (
 // minDuration keeps end_at after start_at when a trip ended before its planned start.
 const minDuration = time.Minute
 
-func startTrip(tx *gorm.DB, trip model.Trip, entry model.TripEntry) (model.Trip, error) {
+func startTrip(tx *gorm.DB, trip model.Trip, entry model.TripEntry, readVehicleID *uuid.UUID) (model.Trip, error) {
 	if trip.Status != model.TripScheduled {
 		return trip, newStatusProblem(trip, "start")
+	}
+	// The office may have changed the vehicle while the driver was offline.
+	if readVehicleID != nil && *readVehicleID != *trip.VehicleID {
+		return trip, errVehicleChanged.New("vehicle_id %s is not the vehicle of trip %s", readVehicleID, trip.Number)
 	}
 	if err := checkNoOtherTripInProgress(tx, trip); err != nil {
 		return trip, err

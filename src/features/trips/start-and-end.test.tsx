@@ -24,6 +24,17 @@ describe('Start trip', () => {
     expect(api.getRequests('post', '/trips/{id}/status')).toEqual([]);
   });
 
+  it('names the vehicle that the reading is from', async () => {
+    const trip = buildTrip();
+    const { api } = await renderDriverTrip(trip);
+
+    await submitReading('Start', '40010');
+
+    await waitFor(() =>
+      expect(api.getRequests('post', '/trips/{id}/status')).toMatchObject([{ body: { vehicle_id: trip.vehicle_id } }]),
+    );
+  });
+
   it('puts the trip in progress while offline', async () => {
     await renderDriverTrip(buildTrip());
     setOnline(false);

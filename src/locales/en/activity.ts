@@ -99,6 +99,7 @@ export const activity = {
       trip_ended: 'The trip had already ended',
       trip_reassigned: 'The trip was no longer theirs',
       trip_unassigned: 'The trip had no vehicle',
+      vehicle_changed: 'The driver started with the previous vehicle',
     },
   },
   cashTransfer: {

@@ -69,6 +69,7 @@ const codes: ErrorMessages = {
   trip_not_started: 'This trip has not started yet.',
   trip_reassigned: 'This trip is no longer assigned to you.',
   trip_unassigned: 'This trip needs both a driver and a vehicle.',
+  vehicle_changed: 'The office changed this trip’s vehicle. Tell them which one you drove, then retry.',
   vehicle_inactive: 'This vehicle is inactive. Choose another.',
   write_off_unconfirmed: ({ balance_due }, format) =>
     `${format.money(balance_due)} is still due. Record the payment, or confirm writing it off.`,

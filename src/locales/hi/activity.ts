@@ -97,6 +97,7 @@ export const activity: Catalog['activity'] = {
       trip_ended: 'ट्रिप खत्म हो चुकी थी',
       trip_reassigned: 'ट्रिप अब उनके पास नहीं थी',
       trip_unassigned: 'ट्रिप में गाड़ी नहीं थी',
+      vehicle_changed: 'ड्राइवर ने पिछली गाड़ी से ट्रिप शुरू की',
     },
   },
   cashTransfer: {

@@ -69,6 +69,7 @@ export const errors: Catalog['errors'] = {
     trip_not_started: 'यह ट्रिप अभी शुरू नहीं हुई है।',
     trip_reassigned: 'यह ट्रिप अब आपको असाइन नहीं है।',
     trip_unassigned: 'इस ट्रिप को ड्राइवर और गाड़ी दोनों चाहिए।',
+    vehicle_changed: 'ऑफ़िस ने इस ट्रिप की गाड़ी बदल दी है। उन्हें बताएँ कि आपने कौन सी गाड़ी चलाई, फिर दोबारा कोशिश करें।',
     vehicle_inactive: 'यह गाड़ी इनएक्टिव है। दूसरी चुनें।',
     write_off_unconfirmed: ({ balance_due }, format) =>
       `${format.money(balance_due)} अभी बकाया है। पेमेंट दर्ज करें या इसे माफ़ करें।`,
