@@ -9,8 +9,8 @@ import { Banner } from '@/components/ui/banner';
 import { Card, RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { getStateName, usesGst } from '@/features/settings/gst';
 import { useFormat } from '@/hooks/use-format';
+import { getStateName, usesGst } from '@/lib/gst';
 import { useText } from '@/locales/use-text';
 import { useOrganization } from '@/session/use-session';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
-import { createGstinSchema, usesGst } from '@/features/settings/gst';
 import { allowBlank, createEmailSchema, createPhoneSchema, createTextSchema } from '@/lib/field-schemas';
+import { createGstinSchema, usesGst } from '@/lib/gst';
 import type { Catalog } from '@/locales/catalogs';
 
 type FieldSchema<Output = string> = z.ZodType<Output, string>;

@@ -1,6 +1,6 @@
 // The parts of an invoice that its screen and its PDF both show.
 import type { Schemas } from '@/api/types';
-import { createGstinSchema, getStateName } from '@/features/settings/gst';
+import { createGstinSchema, getStateName } from '@/lib/gst';
 import type { Catalog } from '@/locales/catalogs';
 
 import type { LabeledValue } from './document-context';

@@ -5,7 +5,9 @@ import { buildEntry, buildTrip } from '@test/builders';
 import { createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
 import { setOnline } from '@test/network';
+import { buildPaymentItem, storeOutboxItems } from '@test/outbox-builders';
 import { flushEffects, renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 const TITLES = ['Share trip details', 'Trip sheet', 'Issue invoice', 'Open invoice'];
 
@@ -53,6 +55,19 @@ it('shares the trip sheet without a connection', async () => {
       html: expect.stringContaining('Fatehpur Sikri'),
     }),
   );
+});
+
+it('prints a payment on the trip sheet when only its photo was rejected', async () => {
+  const api = createFakeApi({ role: 'driver' });
+  const trip = buildTrip({ driver_id: api.member.id, status: 'completed' });
+  installTripStore(api, [trip]);
+  await storeOutboxItems(api.member, [{ ...buildPaymentItem(trip), photo_file: 'missing.jpg' }]);
+  const { device } = await renderApp(`/trips/${trip.id}?tab=money`, { api });
+  await screen.findByRole('button', { name: 'Discard' });
+
+  await pressButton(/Trip sheet/);
+
+  expect(device.sharing.sharePdf.mock.calls[0][0].html).toMatch(/<td[^>]*>₹500\.00<\/td>/);
 });
 
 it('says so when sharing fails', async () => {

@@ -4,14 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { Trip } from '@/api/types';
-import { useErrorMessage } from '@/api/use-error-message';
+import { useErrorToast } from '@/api/use-error-toast';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { showToast } from '@/components/ui/toast';
 import { IssueInvoiceSheet } from '@/features/invoices/issue-invoice-sheet';
 import { useText } from '@/locales/use-text';
+import { hasAccess } from '@/navigation/access';
+import { isRejectedEntry } from '@/outbox/overlay-timeline';
 import { useTimeline } from '@/outbox/use-timeline';
 import { useMember } from '@/session/use-session';
 import { useColors } from '@/theme/use-colors';
@@ -48,15 +49,15 @@ function TripDetailsRow({ trip }: TripProps): ReactElement {
 
 function TripSheetRow({ trip }: TripProps): ReactElement {
   const context = usePdfContext();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const timeline = useTimeline(trip.id);
   const { share, isSharing } = useShare();
   const { documents } = useText();
 
   function shareTripSheet(): void {
-    const entries = timeline.data?.filter(({ sync }) => sync !== 'rejected');
+    const entries = timeline.data?.filter((entry) => !isRejectedEntry(entry));
     if (entries) share((sharing) => sharing.sharePdf(buildTripSheetPdf(context, trip, entries)));
-    else if (timeline.error) showToast('error', getErrorMessage(timeline.error));
+    else if (timeline.error) showError(timeline.error);
   }
 
   return (
@@ -97,7 +98,7 @@ function InvoiceRow({ trip }: TripProps): ReactElement {
 /** The documents that the trip's status and the member's role allow. */
 export function TripDocuments({ trip }: TripProps): ReactElement | null {
   const text = useText();
-  const isOffice = useMember().role !== 'driver';
+  const isOffice = hasAccess(useMember(), 'office');
   const hasEnded = trip.status === 'completed' || trip.status === 'closed';
   const hasCancellationFee = trip.status === 'cancelled' && Big(trip.cancellation_fee).gt(0);
 

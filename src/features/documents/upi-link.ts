@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import type { Organization } from '@/api/types';
-import { usesGst } from '@/features/settings/gst';
+import { usesGst } from '@/lib/gst';
 
 /** Returns the link that pays `amount` to the organization, or null if there is nothing to pay or nowhere to pay it. */
 export function buildUpiLink(organization: Organization, amount: string, note: string): string | null {

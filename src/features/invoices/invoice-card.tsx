@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/join-details';
 
 import { PaymentBadge } from './payment-badge';
 
@@ -28,7 +29,7 @@ export function InvoiceCard({ invoice }: { invoice: Schemas['InvoiceSummary'] })
       </View>
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
-          {`${invoice.number} · ${format.date(invoice.issue_date)}`}
+          {joinDetails(invoice.number, format.date(invoice.issue_date))}
         </Text>
         <PaymentBadge invoice={invoice} />
       </View>

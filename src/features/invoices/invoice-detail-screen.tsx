@@ -19,6 +19,7 @@ import { listPaymentTotals } from '@/features/documents/totals';
 import { useDocumentContext } from '@/features/documents/use-document-context';
 import { usePdfContext } from '@/features/documents/use-pdf-context';
 import { useShare } from '@/features/documents/use-share';
+import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
@@ -115,7 +116,7 @@ export function InvoiceDetailScreen({ route }: ScreenPropsOf<'InvoiceDetail'>): 
   return (
     <Screen
       title={invoice?.number ?? text.invoices.invoice}
-      subtitle={invoice && `${getInvoiceTitle(text, invoice)} · ${format.fullDate(invoice.issue_date)}`}
+      subtitle={invoice && joinDetails(getInvoiceTitle(text, invoice), format.fullDate(invoice.issue_date))}
       actions={
         invoice && (
           <HeaderBadge>

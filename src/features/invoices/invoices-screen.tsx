@@ -7,7 +7,7 @@ import { Screen } from '@/components/screen';
 import { ChipGroup } from '@/components/ui/chips';
 import { EmptyState, NoMatchState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearch } from '@/hooks/use-search';
 import { useText } from '@/locales/use-text';
 import type { ScreenPropsOf } from '@/navigation/routes';
 
@@ -17,9 +17,8 @@ const FILTERS = ['all', 'unpaid', 'credited'] as const;
 
 export function InvoicesScreen({ navigation }: ScreenPropsOf<'Invoices'>): ReactElement {
   const { invoices } = useText();
-  const [searchText, setSearchText] = useState('');
+  const { field: searchField, query: q } = useSearch();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const q = useDebouncedValue(searchText.trim());
   const list = usePagedList('/invoices', { query: { q, status: filter === 'all' ? undefined : filter } });
 
   const emptyState = (
@@ -37,7 +36,7 @@ export function InvoicesScreen({ navigation }: ScreenPropsOf<'Invoices'>): React
   return (
     <Screen
       title={invoices.title}
-      headerContent={<SearchField label={invoices.search} value={searchText} onChange={setSearchText} />}
+      headerContent={<SearchField label={invoices.search} {...searchField} />}
     >
       <View className="px-4 pt-3">
         <ChipGroup

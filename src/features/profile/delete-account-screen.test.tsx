@@ -62,7 +62,7 @@ it('names an organization that is deleted with the account', async () => {
 
   await pressButton('Delete account');
 
-  expect(await screen.findByText(/Desert Trail Tours and all its records are deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Desert Trail Tours and all its records will be deleted/)).toBeOnTheScreen();
 });
 
 it('makes the sole Owner hand over first', async () => {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { Organization } from '@/api/types';
 import { allowEmpty, createDecimalSchema, createPhoneSchema, createTextSchema } from '@/lib/field-schemas';
+import { createGstinSchema, getGstinStateCode, getStateName } from '@/lib/gst';
 import type { Catalog } from '@/locales/catalogs';
 
-import { createGstinSchema, getGstinStateCode, getStateName } from './gst';
 
 const SAC_CODE_PATTERN = /^\d{4,8}$/;
 const UPI_ADDRESS_PATTERN = /^[\w.-]{1,64}@[a-z][a-z0-9.-]{0,34}$/i;

@@ -5,11 +5,11 @@ import { FormScreen } from '@/components/form/form-screen';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
+import { createGstinSchema, getGstinStateCode, usesGst } from '@/lib/gst';
 import { useText } from '@/locales/use-text';
 import { useOrganization } from '@/session/use-session';
 
 import { createBusinessProfileSchema, getBusinessProfile, type BusinessProfile } from './business-profile-schema';
-import { createGstinSchema, getGstinStateCode, usesGst } from './gst';
 import { StateField } from './state-field';
 import { useOrganizationForm } from './use-organization-form';
 
