@@ -19,7 +19,7 @@ interface TripPickerSheetProps {
 }
 
 export function TripPickerSheet({ onSelect, onClose }: TripPickerSheetProps): ReactElement {
-  const { activity, earnings } = useText();
+  const { activity, common } = useText();
   const format = useFormat();
   const search = useSearch();
   const trips = usePagedList('/trips', { query: { q: search.query } });
@@ -37,10 +37,7 @@ export function TripPickerSheet({ onSelect, onClose }: TripPickerSheetProps): Re
           <RowGroup>
             <Row
               title={joinDetails(trip.number, trip.customer.name)}
-              subtitle={joinDetails(
-                format.date(format.localDate(trip.start_at)),
-                earnings.route(trip.pickup, trip.drop),
-              )}
+              subtitle={joinDetails(format.date(format.localDate(trip.start_at)), common.route(trip.pickup, trip.drop))}
               onPress={() => {
                 onClose();
                 onSelect(trip.id);

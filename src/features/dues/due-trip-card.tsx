@@ -20,7 +20,7 @@ interface DueTripCardProps {
 }
 
 export function DueTripCard({ trip, onRecordPayment }: DueTripCardProps): ReactElement {
-  const { dues: text, earnings } = useText();
+  const { dues: text, common } = useText();
   const format = useFormat();
   const navigation = useNavigation();
   const dayCount = countDaysDue(trip, format);
@@ -30,7 +30,7 @@ export function DueTripCard({ trip, onRecordPayment }: DueTripCardProps): ReactE
     <RowGroup>
       <Row
         title={joinDetails(trip.number, format.date(format.localDate(trip.start_at)))}
-        subtitle={earnings.route(trip.pickup, trip.drop)}
+        subtitle={common.route(trip.pickup, trip.drop)}
         trailing={<Text variant="rowTitle">{format.money(trip.balance_due)}</Text>}
         onPress={() => navigation.navigate('TripDetail', { tripId: trip.id, tab: 'money' })}
       >

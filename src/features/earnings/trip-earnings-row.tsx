@@ -11,7 +11,7 @@ import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 export function TripEarningsRow({ trip }: { trip: Schemas['TripEarnings'] }): ReactElement {
-  const { earnings: text, trips } = useText();
+  const { common, earnings: text, trips } = useText();
   const format = useFormat();
   const navigation = useNavigation();
   const details = joinDetails(
@@ -24,7 +24,7 @@ export function TripEarningsRow({ trip }: { trip: Schemas['TripEarnings'] }): Re
     <RowGroup>
       <Row
         title={joinDetails(trip.number, trip.customer_name)}
-        subtitle={text.route(trip.pickup, trip.drop)}
+        subtitle={common.route(trip.pickup, trip.drop)}
         trailing={
           <Text variant="rowTitle" color={Big(trip.net).gt(0) ? 'success' : 'foreground'}>
             {format.signedMoney(trip.net)}

@@ -16,7 +16,8 @@ import { joinDetails } from '@/lib/join-details';
 import { useText } from '@/locales/use-text';
 
 function OpenTrips({ trips }: { trips: Schemas['Trip'][] }): ReactElement {
-  const labels = useText().fleet.deactivation;
+  const { common, fleet } = useText();
+  const labels = fleet.deactivation;
   const format = useFormat();
   if (trips.length === 0) return <Banner tone="success" icon="check-circle" title={labels.noOpenTrips} />;
 
@@ -33,7 +34,7 @@ function OpenTrips({ trips }: { trips: Schemas['Trip'][] }): ReactElement {
         {trips.map((trip) => (
           <Row
             key={trip.id}
-            title={labels.route(trip.pickup, trip.drop)}
+            title={common.route(trip.pickup, trip.drop)}
             subtitle={joinDetails(trip.number, format.dateTime(trip.start_at))}
             trailing={<TripStatusBadge trip={trip} />}
           />

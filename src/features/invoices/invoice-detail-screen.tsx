@@ -91,7 +91,7 @@ function InvoiceSections({ invoice }: { invoice: Invoice }): ReactElement {
         <Row
           icon="route"
           title={text.invoices.trip(invoice.trip_number)}
-          subtitle={text.invoices.route(journey.pickup, journey.drop)}
+          subtitle={text.common.route(journey.pickup, journey.drop)}
           onPress={() => navigation.navigate('TripDetail', { tripId: invoice.trip_id, tab: 'money' })}
         />
         {!creditNote && (

@@ -34,10 +34,7 @@ export function InvoicesScreen({ navigation }: ScreenPropsOf<'Invoices'>): React
   );
 
   return (
-    <Screen
-      title={invoices.title}
-      headerContent={<SearchField label={invoices.search} {...searchField} />}
-    >
+    <Screen title={invoices.title} headerContent={<SearchField label={invoices.search} {...searchField} />}>
       <View className="px-4 pt-3">
         <ChipGroup
           label={invoices.filterLabel}

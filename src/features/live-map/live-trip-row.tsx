@@ -16,7 +16,7 @@ export const POSITION_TONES = { live: 'success', stale: 'warning', not_shared: '
 
 /** A trip's last position as text, which needs no map key and no tiles. */
 export function LiveTripRow({ trip, onPress }: { trip: Trip; onPress: () => void }): ReactElement {
-  const { trips } = useText();
+  const { common } = useText();
   const state = usePositionState(trip);
   return (
     <RowGroup>
@@ -27,7 +27,7 @@ export function LiveTripRow({ trip, onPress }: { trip: Trip; onPress: () => void
         onPress={onPress}
       >
         <Text variant="caption" numberOfLines={2}>
-          {joinDetails(trip.number, trips.route(trip.pickup, trip.drop))}
+          {joinDetails(trip.number, common.route(trip.pickup, trip.drop))}
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
           <PositionStatus trip={trip} />

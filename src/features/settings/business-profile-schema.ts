@@ -5,7 +5,6 @@ import { allowEmpty, createDecimalSchema, createPhoneSchema, createTextSchema } 
 import { createGstinSchema, getGstinStateCode, getStateName } from '@/lib/gst';
 import type { Catalog } from '@/locales/catalogs';
 
-
 const SAC_CODE_PATTERN = /^\d{4,8}$/;
 const UPI_ADDRESS_PATTERN = /^[\w.-]{1,64}@[a-z][a-z0-9.-]{0,34}$/i;
 

@@ -49,7 +49,7 @@ function AssignmentCard({ trip }: { trip: Trip }): ReactElement {
 
 /** The route and assignment in the header band. On a short screen or with large text they fold into one line. */
 export function TripHeaderDetails({ trip }: { trip: Trip }): ReactElement {
-  const { trips } = useText();
+  const { common, trips } = useText();
   const { height, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = height / fontScale < MIN_FULL_HEADER_HEIGHT;
@@ -63,7 +63,7 @@ export function TripHeaderDetails({ trip }: { trip: Trip }): ReactElement {
           className="-my-3 min-h-11 flex-row items-center gap-2 active:opacity-60"
         >
           <Text variant="label" color="on-header" numberOfLines={1} maxFontSizeMultiplier={1.4} className="flex-1">
-            {isExpanded ? trips.hideDetails : trips.route(trip.pickup, trip.drop)}
+            {isExpanded ? trips.hideDetails : common.route(trip.pickup, trip.drop)}
           </Text>
           <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="on-header" />
         </Pressable>

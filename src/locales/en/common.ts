@@ -31,6 +31,7 @@ export const common = {
   days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
   kilometres: (distance: string) => `${distance}\u00A0km`,
   kilometreUnit: 'km',
+  route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   passengers: (count: number): string => (count === 1 ? '1\u00A0passenger' : `${count}\u00A0passengers`),
   seats: (count: number): string => (count === 1 ? '1\u00A0seat' : `${count}\u00A0seats`),
   roles: { owner: 'Owner', admin: 'Admin', driver: 'Driver' },

@@ -28,7 +28,6 @@ export const earnings = {
   byVehicle: 'Distance by vehicle',
   trips: 'Trips',
   tripCount: (count: number): string => (count === 1 ? '1 trip' : `${count} trips`),
-  route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   tripTotals: (revenue: string, expenses: string) => `${revenue} in · ${expenses} out`,
   empty: { title: 'No money in this period', message: 'Payments and expenses recorded on trips appear here.' },
   export: {

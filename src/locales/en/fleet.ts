@@ -84,6 +84,5 @@ export const fleet = {
       count === 1 ? '1 trip will need a new assignment' : `${count} trips will need a new assignment`,
     inProgress: 'A trip is in progress',
     inProgressMessage: 'It stays open until someone ends it.',
-    route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   },
 };

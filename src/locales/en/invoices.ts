@@ -33,7 +33,6 @@ export const invoices = {
   igst: (rate: string) => `IGST ${rate}%`,
   roundOff: 'Round-off',
   trip: (number: string) => `Trip ${number}`,
-  route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   shareInvoice: 'Share invoice',
   shareCreditNote: 'Share credit note',
   creditedBy: (number: string, date: string) => `Reversed by ${number} on ${date}`,

@@ -15,7 +15,6 @@ export const trips = {
   noDriver: 'No driver',
   noVehicle: 'No vehicle',
   amountDue: (amount: string) => `${amount} due`,
-  route: (pickup: string, drop: string) => `${pickup} to ${drop}`,
   interval: (start: string, end: string) => `${start} – ${end}`,
   hideDetails: 'Hide details',
   tabs: { timeline: 'Timeline', money: 'Money', map: 'Map' },

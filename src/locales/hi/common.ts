@@ -35,6 +35,7 @@ export const common: Catalog['common'] = {
   days: (count) => `${count} दिन`,
   kilometres: (distance) => `${distance}\u00A0किमी`,
   kilometreUnit: 'किमी',
+  route: (pickup, drop) => `${pickup} से ${drop}`,
   passengers: (count) => `${count}\u00A0सवारी`,
   seats: (count) => `${count}\u00A0सीट`,
   roles: { owner: 'मालिक', admin: 'एडमिन', driver: 'ड्राइवर' },

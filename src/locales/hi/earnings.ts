@@ -29,7 +29,6 @@ export const earnings: Catalog['earnings'] = {
   byVehicle: 'कौन सी गाड़ी कितनी चली',
   trips: 'ट्रिप',
   tripCount: (count) => `${count} ट्रिप`,
-  route: (pickup, drop) => `${pickup} से ${drop}`,
   tripTotals: (revenue, expenses) => `${revenue} आमदनी · ${expenses} खर्च`,
   empty: { title: 'इन दिनों में कोई लेन-देन नहीं', message: 'ट्रिप में दर्ज पेमेंट और खर्च यहां दिखेंगे।' },
   export: {

@@ -86,6 +86,5 @@ export const fleet: Catalog['fleet'] = {
     willBeUnassigned: (count) => `${count} ट्रिप को दोबारा असाइन करना होगा`,
     inProgress: 'एक ट्रिप चालू है',
     inProgressMessage: 'जब तक कोई उसे खत्म न करे, वह चालू रहेगी।',
-    route: (pickup, drop) => `${pickup} से ${drop}`,
   },
 };

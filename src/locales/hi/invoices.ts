@@ -35,7 +35,6 @@ export const invoices: Catalog['invoices'] = {
   igst: (rate) => `IGST ${rate}%`,
   roundOff: 'राउंड ऑफ़',
   trip: (number) => `ट्रिप ${number}`,
-  route: (pickup, drop) => `${pickup} से ${drop}`,
   shareInvoice: 'इनवॉइस शेयर करें',
   shareCreditNote: 'क्रेडिट नोट शेयर करें',
   creditedBy: (number, date) => `${date} को ${number} से रद्द हुआ`,

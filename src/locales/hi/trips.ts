@@ -17,7 +17,6 @@ export const trips: Catalog['trips'] = {
   noDriver: 'ड्राइवर नहीं',
   noVehicle: 'गाड़ी नहीं',
   amountDue: (amount) => `${amount} बकाया`,
-  route: (pickup, drop) => `${pickup} से ${drop}`,
   interval: (start, end) => `${start} – ${end}`,
   hideDetails: 'जानकारी छिपाएं',
   tabs: { timeline: 'टाइमलाइन', money: 'हिसाब', map: 'मैप' },
