@@ -19,7 +19,7 @@ test('5. Assignment conflict: a driver on a trip from 10:00 to 18:00 cannot take
   const sheet = await openSheet(page, 'Assign driver and vehicle', 'Assign T-0002');
   await sheet.getByRole('radio', { name: 'Ramesh Gurjar' }).click();
 
-  await expect(sheet.getByRole('alert')).toContainText(/Ramesh Gurjar is already on T-0001, .*10:00 am – 6:00 pm/);
+  await expect(sheet.getByRole('alert')).toContainText(/Ramesh Gurjar is already on T-0001, .*10:00\sam – 6:00\spm/);
   await expect(sheet.getByRole('button', { name: 'Assign', exact: true })).toBeDisabled();
   expect(await owner.api.get('/trips/{id}', { path: { id: trip.id } })).toMatchObject({ driver_id: null });
 });

@@ -42,6 +42,7 @@ function PickerBox({
         placeholder={placeholder}
         icon={mode === 'date' ? 'event' : 'schedule'}
         hasError={hasError}
+        className={mode === 'time' ? 'gap-0 pl-3 pr-2' : undefined}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);

@@ -44,13 +44,13 @@ describe('dates', () => {
   });
 
   it('adds the year to an instant in another year', () => {
-    expect(buildFormatter().dateTime('2026-12-20T02:00:00Z')).toBe('20 Dec 2026, 7:30 am');
+    expect(buildFormatter().dateTime('2026-12-20T02:00:00Z')).toBe('20 Dec 2026, 7:30\u00A0am');
   });
 
   it('writes a Hindi date with Latin digits', () => {
     const format = createFormatter({ currency: 'INR', timeZone: 'Asia/Kolkata', text: catalogs.hi });
 
-    expect(format.dateTime('2026-12-20T02:00:00Z')).toBe('20 दिस 2026, 7:30 am');
+    expect(format.dateTime('2026-12-20T02:00:00Z')).toBe('20 दिस 2026, 7:30\u00A0am');
   });
 
   it.each([

@@ -7,6 +7,9 @@ import { getCurrencySymbol } from './currencies';
 import { formatMoney, formatNumber, formatShortMoney, formatSignedMoney } from './format-number';
 import { getLocalDate, parseDate, toWallClock, type Instant } from './time-zone';
 
+/** The no-break space keeps am or pm on the line of its time. */
+const TIME_PATTERN = 'h:mm\u00A0a';
+
 /** Display text for values. A `date` is YYYY-MM-DD; an `instant` is shown in the organization's time zone. */
 export interface Formatter {
   currencySymbol: string;
@@ -72,10 +75,10 @@ export function createFormatter({ currency, timeZone, text }: FormatterOptions):
     signedMoney: (amount) => formatSignedMoney(amount, currency),
     number: (value) => formatNumber(value, currency),
     distance: (kilometres) => common.kilometres(formatNumber(kilometres, currency)),
-    time: (instant) => formatDay(toWallClock(instant, timeZone), 'h:mm a'),
+    time: (instant) => formatDay(toWallClock(instant, timeZone), TIME_PATTERN),
     dateTime: (instant) => {
       const wallClock = toWallClock(instant, timeZone);
-      return formatDay(wallClock, `${getShortPattern(wallClock)}, h:mm a`);
+      return formatDay(wallClock, `${getShortPattern(wallClock)}, ${TIME_PATTERN}`);
     },
     date: (date) => formatDay(parseDate(date), getShortPattern(parseDate(date))),
     fullDate: (date) => formatDay(parseDate(date), 'D MMM YYYY'),

@@ -15,7 +15,12 @@ describe('listChanges', () => {
   it.each([
     ['agreed_amount', '3150.00', '3780.00', 'Agreed amount: ₹3,150 → ₹3,780'],
     ['end_odo', 41310, 40310, 'End odometer: 41,310\u00A0km → 40,310\u00A0km'],
-    ['start_at', '2020-01-11T02:00:00Z', '2020-01-11T19:00:00Z', 'Start: 11 Jan 2020, 7:30 am → 12 Jan 2020, 12:30 am'],
+    [
+      'start_at',
+      '2020-01-11T02:00:00Z',
+      '2020-01-11T19:00:00Z',
+      'Start: 11 Jan 2020, 7:30\u00A0am → 12 Jan 2020, 12:30\u00A0am',
+    ],
     ['licence_expiry', null, '2030-05-01', 'Licence expiry: 1 May 2030'],
     ['tax_pct', '5', '12', 'Tax: 5% → 12%'],
     ['role', 'driver', 'admin', 'Role: Driver → Admin'],
@@ -58,7 +63,7 @@ describe('listChanges', () => {
       'Method: Cash',
       'Reason: The trip had been closed',
       'Driver cash: Ramesh',
-      'Entered on the phone: 11 Jan 2020, 7:30 am',
+      'Entered on the phone: 11 Jan 2020, 7:30\u00A0am',
     ]);
   });
 });

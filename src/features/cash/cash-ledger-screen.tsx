@@ -31,7 +31,7 @@ export function CashLedgerScreen({ route }: ScreenPropsOf<'CashLedger'>): ReactE
       title={member?.name ?? text.title}
       subtitle={member?.status === 'deactivated' ? text.deactivated : member && text.title}
       actions={member?.phone ? <CallButton name={member.name} phone={member.phone} variant="header" /> : null}
-      headerContent={<BalanceFigure balance={ledger.balance} heldLabel={text.held} owedLabel={text.owed} />}
+      headerContent={<BalanceFigure ledger={ledger} heldLabel={text.held} owedLabel={text.owed} />}
       footer={
         ledger.data && (
           <View className="flex-row gap-2">

@@ -66,7 +66,11 @@ export function DriverCashScreen({ navigation }: ScreenPropsOf<'DriverCash'>): R
       title={text.title}
       headerContent={
         <View>
-          <HeaderFigure label={text.heldByDrivers} value={summary && format.money(summary.held_amount)} />
+          <HeaderFigure
+            label={text.heldByDrivers}
+            value={summary && format.money(summary.held_amount)}
+            hasError={Boolean(error)}
+          />
           {summary && Big(summary.owed_amount).gt(0) && (
             <Text variant="caption" color="on-header-muted">
               {text.owedToDrivers(format.money(summary.owed_amount))}

@@ -15,7 +15,7 @@ export function MyCashScreen(): ReactElement {
   return (
     <Screen
       title={text.myTitle}
-      headerContent={<BalanceFigure balance={ledger.balance} heldLabel={text.myHeld} owedLabel={text.myOwed} />}
+      headerContent={<BalanceFigure ledger={ledger} heldLabel={text.myHeld} owedLabel={text.myOwed} />}
     >
       <LedgerList ledger={ledger} />
     </Screen>

@@ -10,6 +10,8 @@ import { useText } from '@/locales/use-text';
 
 const MAX_BAR_HEIGHT = 44;
 const MIN_BAR_HEIGHT = 4;
+/** The card's padding and the narrowest legible sparkline. */
+const MIN_SPARKLINE_SPACE = 72;
 
 /** The revenue of the last days, with today's in gold. */
 function Sparkline({ days }: { days: Schemas['EarningsBucket'][] }): ReactElement {
@@ -45,6 +47,7 @@ export function MonthCard({ dashboard }: { dashboard: Schemas['Dashboard'] | und
         <HeaderFigure
           label={text.netEarningsIn(format.datePattern(dashboard?.date ?? format.localDate(), 'MMMM'))}
           value={dashboard && format.shortMoney(dashboard.month.net)}
+          reservedWidth={MIN_SPARKLINE_SPACE}
         />
       </View>
       {dashboard && <Sparkline days={dashboard.recent_days} />}

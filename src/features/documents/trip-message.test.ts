@@ -11,7 +11,7 @@ it('names the pickup time, driver and vehicle', () => {
   expect(message.split('\n')).toEqual([
     'Your trip T-0001 with Desert Trail Tours',
     '',
-    'Pickup time: 20 Jan 2099, 7:30 am',
+    'Pickup time: 20 Jan 2099, 7:30\u00A0am',
     'Pickup: Jaipur Airport',
     'Drop: Taj East Gate, Agra',
     'Driver: Ramesh Yadav, +91 98290 11111',

@@ -44,7 +44,11 @@ export function CustomerDuesScreen({ route, navigation }: ScreenPropsOf<'Custome
       subtitle={customer.data?.phone}
       actions={customer.data && <CallButton name={customer.data.name} phone={customer.data.phone} variant="header" />}
       headerContent={
-        <HeaderFigure label={age ? text.dueForAge(text.ages[age]) : text.due} value={total && format.money(total)} />
+        <HeaderFigure
+          label={age ? text.dueForAge(text.ages[age]) : text.due}
+          value={total && format.money(total)}
+          hasError={Boolean(dueTrips.error)}
+        />
       }
       footer={
         age && (

@@ -48,7 +48,13 @@ export function DuesScreen({ navigation }: ScreenPropsOf<'Dues'>): ReactElement 
   return (
     <Screen
       title={text.title}
-      headerContent={<HeaderFigure label={text.totalDue} value={dues.data && format.money(dues.data.amount)} />}
+      headerContent={
+        <HeaderFigure
+          label={text.totalDue}
+          value={dues.data && format.money(dues.data.amount)}
+          hasError={Boolean(dues.error)}
+        />
+      }
     >
       {dues.data && dues.data.trip_count > 0 && (
         <View className="px-4 pt-4">

@@ -20,6 +20,7 @@ import { formatRange, getPeriodAround, shiftPeriod, type Period } from './period
 import { TripEarningsRow } from './trip-earnings-row';
 
 const UNITS: Period['unit'][] = ['day', 'week', 'month', 'year', 'custom'];
+const PERIOD_BUTTONS_WIDTH = 100;
 
 function EarningsSkeleton(): ReactElement {
   return (
@@ -60,7 +61,12 @@ export function EarningsScreen(): ReactElement {
       }
       headerContent={
         <View className="flex-row flex-wrap items-end justify-between">
-          <HeaderFigure label={text.net} value={earnings.data && format.money(earnings.data.net)} />
+          <HeaderFigure
+            label={text.net}
+            value={earnings.data && format.money(earnings.data.net)}
+            hasError={Boolean(earnings.error)}
+            reservedWidth={PERIOD_BUTTONS_WIDTH}
+          />
           <View className="ml-auto flex-row gap-2">
             <IconButton
               icon="chevron-left"
