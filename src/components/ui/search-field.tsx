@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useText } from '@/locales/use-text';
@@ -20,14 +20,27 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const text = useText();
+  // In a sheet, `value` arrives one render late through the portal, and a native input would undo each keystroke.
+  const [typedText, setTypedText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setTypedText(value);
+  }
+
+  const changeText = (newText: string): void => {
+    setTypedText(newText);
+    onChange(newText);
+  };
+
   return (
     <View className={getInputBoxClasses({ hasError: false })}>
       <Icon name="search" color="muted" />
       <TextInput
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChange}
+        value={typedText}
+        onChangeText={changeText}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
@@ -36,7 +49,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         style={{ flex: 1, minHeight: 44 }}
       />
       {value !== '' && (
-        <IconButton icon="close" label={text.common.clear} onPress={() => onChange('')} className="-mr-3" />
+        <IconButton icon="close" label={text.common.clear} onPress={() => changeText('')} className="-mr-3" />
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 're
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useText } from '@/locales/use-text';
 
 import { confirmDiscard } from './dialog';
@@ -66,16 +67,20 @@ export function Sheet({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - keyboardHeight - HANDLE_HEIGHT - TOP_MARGIN;
 
-  const requestClose = useCallback(async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }, [isDirty, onClose]);
+  // A new identity would remount the backdrop, and put this sheet's Back handler ahead of a sheet above it.
+  const requestClose = useStableCallback(async () => {
+    if (isMounted.current && (!isDirty || (await confirmDiscard()))) onClose();
+  });
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMounted.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isMounted.current = false;
+      // Unlike the library's own closing, this cannot be interrupted: a reopened sheet would have no owner to close it.
+      modal?.dismiss();
     };
   }, []);
 
@@ -87,17 +92,20 @@ export function Sheet({
     return () => subscription.remove();
   }, [requestClose]);
 
-  const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={0}
-      onPress={requestClose}
-    />
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps): ReactElement => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={0}
+        onPress={requestClose}
+      />
+    ),
+    [requestClose],
   );
 
   return (
@@ -123,6 +131,8 @@ export function Sheet({
             role="dialog"
             aria-modal
             aria-label={title}
+            // The content stays on screen during the closing animation, where a second tap must do nothing.
+            onStartShouldSetResponderCapture={() => !isMounted.current}
             style={{
               maxHeight,
               height: layout === 'list' ? maxHeight : undefined,
