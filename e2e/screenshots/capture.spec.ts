@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import { test, type Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../support/environment';
 import { playScene, waitForStableDocument } from './scene';
 import { SCENES_BY_AREA } from './scenes';
+import { ROOT_DIRECTORY } from '../support/environment';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };

@@ -1,8 +1,8 @@
 import type { Browser, Page, Route } from '@playwright/test';
 
-import { buildStorageState } from '../support/pages';
 import { readSceneData, type SceneData } from './seed';
 import { API_URL_PATTERN, goOffline, goOnline, respondWithProblem, type Step } from './steps';
+import { buildStorageState } from '../support/pages';
 
 /** One visit to a screen. Scenes run in parallel on the same data, so none may change what another shows. */
 export interface Scene {

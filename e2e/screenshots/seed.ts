@@ -1,13 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { seedExtremeOrganization } from './extreme-data';
 import { createOwner } from '../../dev/api/accounts';
 import { ORGANIZATION } from '../../dev/demo/operator';
 import { pickItem, type DemoOrganization } from '../../dev/demo/organization';
 import { seedDemoData } from '../../dev/demo/seed';
 import { addMember, createEmail, createUser } from '../support/builders';
 import { backend } from '../support/environment';
-import { seedExtremeOrganization } from './extreme-data';
 
 export type SceneData = Awaited<ReturnType<typeof createSceneData>>;
 

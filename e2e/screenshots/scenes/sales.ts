@@ -1,5 +1,5 @@
 import type { Scene } from '../scene';
-import { closeSheet, fill, goOffline, holdToast, press, scrollDown, searchWithoutMatch, stallWrites } from '../steps';
+import { fill, goOffline, holdToast, press, scrollDown, searchWithoutMatch, stallWrites } from '../steps';
 
 export const SALES_SCENES: Scene[] = [
   {

@@ -13,7 +13,12 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
 /** Announces its placeholder shapes as one progress indicator. */
 export function Skeleton({ children }: PropsWithChildren): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={useText().common.loading} className="shrink gap-3 overflow-hidden p-4">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={useText().common.loading}
+      className="shrink gap-3 overflow-hidden p-4"
+    >
       {children}
     </View>
   );
@@ -86,7 +91,10 @@ interface ListSkeletonProps {
   rowCount?: number;
 }
 
-export function ListSkeleton({ shape = 'row', rowCount = DEFAULT_ITEM_COUNTS[shape] }: ListSkeletonProps): ReactElement {
+export function ListSkeleton({
+  shape = 'row',
+  rowCount = DEFAULT_ITEM_COUNTS[shape],
+}: ListSkeletonProps): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -16,7 +16,7 @@ const MIN_FULL_HEADER_HEIGHT = 660;
 
 function HeaderFact({ value, caption }: { value: string; caption: string }): ReactElement {
   return (
-    <View accessible className="shrink grow">
+    <View accessible className="min-w-24 shrink grow">
       <Text color="on-header" numberOfLines={2} maxFontSizeMultiplier={1.4} className="font-bold">
         {value}
       </Text>
