@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { Fragment, type ComponentType, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useMember } from '@/session/use-session';
@@ -32,10 +32,19 @@ function TabNavigator(): ReactElement {
   );
 }
 
+/** Identifies the record that a screen shows, from parameters such as `tripId`. */
+function getRecordKey(params: object = {}): string {
+  return JSON.stringify(Object.entries(params).filter(([name]) => name.endsWith('Id')));
+}
+
 export function MemberNavigator(): ReactElement {
   const member = useMember();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      // A deep link reuses the open screen. Remounting keeps one record's sheet or form from saving to another.
+      screenLayout={({ route, children }) => <Fragment key={getRecordKey(route.params)}>{children}</Fragment>}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {getStackedNames(member.role).map((name) => (
         <Stack.Screen key={name} name={name} component={getPermittedComponent(name, member)} />
