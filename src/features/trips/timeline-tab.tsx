@@ -31,12 +31,13 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
 
   // During a trip the newest entry is the one that matters, so the list follows it.
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
-  // Scrolling before the list has laid out its rows throws.
   const [isListLoaded, setIsListLoaded] = useState(false);
-  const followedClientId = trip.status === 'in_progress' ? entries.at(-1)?.client_id : undefined;
+  const followedEntry = trip.status === 'in_progress' ? entries.at(-1) : undefined;
+  // A rejection makes the row taller, and its actions must come into view too.
+  const followedKey = followedEntry && `${followedEntry.client_id}:${followedEntry.sync}`;
   useEffect(() => {
-    if (isListLoaded && followedClientId) listRef.current?.scrollToEnd();
-  }, [isListLoaded, followedClientId]);
+    if (isListLoaded && followedKey) listRef.current?.scrollToEnd();
+  }, [isListLoaded, followedKey]);
 
   return (
     <EntryList
