@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 import { buildTrip } from '@test/builders';
 import { createFakeApi } from '@test/fake-api';
 import { installTripStore } from '@test/fake-api/trip-store';
-import { pressButton } from '@test/user-actions';
 import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 import { SCREENS } from './screens';
 
