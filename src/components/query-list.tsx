@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useText } from '@/locales/use-text';
 import { useColors } from '@/theme/use-colors';
 
 import { QueryView, type QueryState } from './query-view';
+import { VirtualList } from './ui/virtual-list';
 
 interface ListState<Item> extends QueryState<readonly Item[]> {
   loadMore?: () => void;
@@ -43,7 +44,7 @@ export function QueryList<Item>({
   return (
     <QueryView query={list} skeleton={skeleton}>
       {(items) => (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={getKey}
           renderItem={({ item, index }) => renderItem(item, index)}
@@ -60,8 +61,6 @@ export function QueryList<Item>({
           contentContainerStyle={{ padding: 16 }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          // With the default, a row added at the top would appear above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
           {...refresh}
           {...listProps}
         />

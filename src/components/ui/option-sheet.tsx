@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Icon, type IconName } from './icon';
 import { Row } from './row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
+import { VirtualList } from './virtual-list';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -69,14 +69,13 @@ export function OptionSheet<Value extends string>({
       <View className="px-4 py-2">
         <SearchField label={text.common.search} value={query} onChange={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={matchingOptions}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={NoMatchState}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Divider, RowGroup } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 
@@ -69,7 +69,7 @@ export function DocumentsRow({ documents, today }: DocumentsRowProps): ReactElem
       {isSheetOpen && (
         <Sheet title={text.title} layout={isLongList ? 'list' : 'form'} onClose={() => setIsSheetOpen(false)}>
           {isLongList ? (
-            <FlashList
+            <VirtualList
               data={documents}
               keyExtractor={getDocumentKey}
               renderItem={({ item }) => renderDocument(item)}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { MeterRow } from '@/components/ui/meter-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 
@@ -37,7 +37,7 @@ export function VehicleDistances({ vehicles }: { vehicles: VehicleDistance[] }):
       {vehicles.slice(0, MAX_CARD_ROW_COUNT).map(renderVehicle)}
       {isSheetOpen && (
         <Sheet title={text.byVehicle} layout="list" onClose={() => setIsSheetOpen(false)}>
-          <FlashList
+          <VirtualList
             data={vehicles}
             keyExtractor={(vehicle) => vehicle.vehicle_id}
             renderItem={({ item }) => <View className="px-4 py-2">{renderVehicle(item)}</View>}

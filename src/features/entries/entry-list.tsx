@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useRefresh } from '@/hooks/use-refresh';
 import type { TimelineEntry } from '@/outbox/use-timeline';
 
@@ -88,7 +89,7 @@ export function EntryList({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={ref}
         data={items}
         keyExtractor={(item) => item.key}
@@ -98,7 +99,6 @@ export function EntryList({
         ListFooterComponent={footer}
         ListEmptyComponent={empty}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
-        maintainVisibleContentPosition={{ disabled: true }}
         onLoad={onLoad}
         {...refresh}
       />

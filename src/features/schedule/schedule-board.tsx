@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useFormat } from '@/hooks/use-format';
 import { useRefresh } from '@/hooks/use-refresh';
 import { useText } from '@/locales/use-text';
@@ -104,12 +104,11 @@ export function ScheduleBoard({ day, rows, corner, onRefresh }: ScheduleBoardPro
           <BoardLine label={corner} scrollX={scrollX}>
             <HourLabels date={day.date} />
           </BoardLine>
-          <FlashList
+          <VirtualList
             nestedScrollEnabled
             data={rows}
             keyExtractor={(row) => row.id}
             renderItem={({ item }) => <ResourceLine row={item} day={day} scrollX={scrollX} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             {...refresh}
           />
         </View>

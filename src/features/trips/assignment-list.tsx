@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Icon, IconTile } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useFormat } from '@/hooks/use-format';
 import { useText } from '@/locales/use-text';
 
@@ -104,7 +104,7 @@ export function AssignmentList({ kind, options, selectedId, onSelect, onAdd }: A
         </View>
       )}
       <View role="radiogroup" aria-label={labels.list} className="flex-1">
-        <FlashList
+        <VirtualList
           data={matchingOptions}
           extraData={selectedId}
           keyExtractor={(option) => option.id}
@@ -131,7 +131,6 @@ export function AssignmentList({ kind, options, selectedId, onSelect, onAdd }: A
             </>
           }
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </View>
     </>
