@@ -10,12 +10,22 @@ const UNTRANSPILED_PACKAGES = [
   'nativewind',
 ];
 
+// The platforms differ in the device adapters and the sheets, so Android runs those and the driver's screens.
+const TEST_PATTERNS = {
+  ios: ['**/*.test.{ts,tsx}'],
+  android: [
+    '**/src/app.test.tsx',
+    '**/src/{components,device,navigation,tracking}/**/*.test.{ts,tsx}',
+    '**/src/features/{auth,entries,location,my-trips,photos,sync}/**/*.test.{ts,tsx}',
+  ],
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch: TEST_PATTERNS[platform],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/empty-module.ts',

@@ -20,8 +20,13 @@ const defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres"
 // The database is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return copyDatabase(t, "template1")
+}
+
+func copyDatabase(t testing.TB, templateName string) string {
+	t.Helper()
 	name := "tourmile_test_" + strings.ReplaceAll(uuid.NewString(), "-", "")
-	runMaintenanceStatement(t, "CREATE DATABASE "+name)
+	runMaintenanceStatement(t, "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 	t.Cleanup(func() { runMaintenanceStatement(t, "DROP DATABASE "+name+" WITH (FORCE)") })
 	return buildDatabaseURL(t, name)
 }
@@ -34,13 +39,19 @@ func buildDatabaseURL(t testing.TB, name string) string {
 	return databaseURL.String()
 }
 
+// connectForMaintenance returns a connection from which databases can be created, and the function that closes it.
+func connectForMaintenance(t testing.TB) (*pgx.Conn, func()) {
+	t.Helper()
+	connection, err := pgx.Connect(context.Background(), buildDatabaseURL(t, "postgres"))
+	require.NoError(t, err, "the tests need PostgreSQL: start it, or set DATABASE_URL")
+	return connection, func() { require.NoError(t, connection.Close(context.Background())) }
+}
+
 func runMaintenanceStatement(t testing.TB, statement string) {
 	t.Helper()
+	connection, closeConnection := connectForMaintenance(t)
+	defer closeConnection()
 	// t.Context is already cancelled when clean-up functions run.
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, buildDatabaseURL(t, "postgres"))
-	require.NoError(t, err, "the tests need PostgreSQL: start it, or set DATABASE_URL")
-	defer func() { require.NoError(t, connection.Close(ctx)) }()
-	_, err = connection.Exec(ctx, statement)
+	_, err := connection.Exec(context.Background(), statement)
 	require.NoError(t, err)
 }

@@ -47,7 +47,7 @@ func NewServer(t testing.TB, configure ...func(*config.Config)) *Server {
 	t.Helper()
 	server := &Server{T: t, Clock: &Clock{}, Events: &EventRecorder{}, Jobs: &JobRecorder{}, Log: &LogRecorder{}}
 	server.Config = config.Config{
-		Database:               config.Database{URL: CreateDatabase(t), MaxConnections: maxConnections},
+		Database:               config.Database{URL: createMigratedDatabase(t), MaxConnections: maxConnections},
 		RedisURL:               getRedisURL(),
 		JWTSecret:              rand.Text() + rand.Text(),
 		MediaDirectory:         t.TempDir(),
@@ -57,7 +57,6 @@ func NewServer(t testing.TB, configure ...func(*config.Config)) *Server {
 	for _, apply := range configure {
 		apply(&server.Config)
 	}
-	require.NoError(t, database.MigrateUp(server.Config.Database.URL))
 
 	log := server.Log.NewLogger(t)
 	db, err := database.Open(server.Config.Database, server.Clock.Now, log)
