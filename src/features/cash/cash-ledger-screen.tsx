@@ -34,7 +34,7 @@ export function CashLedgerScreen({ route }: ScreenPropsOf<'CashLedger'>): ReactE
       headerContent={<BalanceFigure ledger={ledger} heldLabel={text.held} owedLabel={text.owed} />}
       footer={
         ledger.data && (
-          <View className="flex-row gap-2">
+          <View className="flex-row items-center gap-2">
             <IconButton
               icon="tune"
               label={titles.adjustment}

@@ -64,5 +64,5 @@ export const bookings = {
     cancelled: { title: 'This trip is cancelled', message: 'Make a new booking instead.' },
     invoiced: { title: 'This trip is invoiced', message: 'Issue a credit note before you change its price.' },
   },
-  openTrip: 'Open trip',
+  openTrip: 'View trip',
 };

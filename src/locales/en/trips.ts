@@ -133,7 +133,7 @@ export const trips = {
   cancel: {
     action: 'Cancel trip',
     title: (tripNumber: string) => `Cancel ${tripNumber}?`,
-    explanation: 'The driver and vehicle are freed. This cannot be undone.',
+    explanation: 'Any assigned driver and vehicle are freed. This cannot be undone.',
     invoiced: 'This trip is invoiced',
     invoicedMessage: 'Open the invoice from the Money tab and issue a credit note first.',
     commonReasons: ['Customer cancelled', 'No-show', 'No vehicle available'],
