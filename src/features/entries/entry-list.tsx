@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import type { Trip } from '@/api/types';
 import { Text } from '@/components/ui/text';
@@ -52,6 +52,7 @@ interface EntryListProps {
   empty?: ReactElement;
   onRefresh: () => unknown;
   onLoad?: () => void;
+  onLayout?: ViewProps['onLayout'];
   ref?: Ref<FlashListRef<EntryListItem>>;
 }
 
@@ -65,6 +66,7 @@ export function EntryList({
   empty,
   onRefresh,
   onLoad,
+  onLayout,
   ref,
 }: EntryListProps): ReactElement {
   const refresh = useRefresh(onRefresh);
@@ -100,6 +102,7 @@ export function EntryList({
         ListEmptyComponent={empty}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
         onLoad={onLoad}
+        onLayout={onLayout}
         {...refresh}
       />
       {openItem?.kind === 'entry' && (

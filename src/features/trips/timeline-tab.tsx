@@ -32,12 +32,14 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
   // During a trip the newest entry is the one that matters, so the list follows it.
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
+  // The sync chip takes its space from the list, which hides the last row again.
+  const [listHeight, setListHeight] = useState(0);
   const followedEntry = trip.status === 'in_progress' ? entries.at(-1) : undefined;
   // A rejection makes the row taller, and its actions must come into view too.
   const followedKey = followedEntry && `${followedEntry.client_id}:${followedEntry.sync}`;
   useEffect(() => {
     if (isListLoaded && followedKey) listRef.current?.scrollToEnd();
-  }, [isListLoaded, followedKey]);
+  }, [isListLoaded, followedKey, listHeight]);
 
   return (
     <EntryList
@@ -49,6 +51,7 @@ function Timeline({ trip, entries, onRefresh }: TimelineProps): ReactElement {
       empty={<EmptyState icon="route" title={timeline.empty} message={timeline.emptyMessage} />}
       onRefresh={onRefresh}
       onLoad={() => setIsListLoaded(true)}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
     />
   );
 }
